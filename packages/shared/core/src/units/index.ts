@@ -1,0 +1,4 @@
+export * from './constants';
+export * from './format';
+export * from './parse-length';
+export * from './parse-number';
