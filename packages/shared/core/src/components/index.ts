@@ -1,0 +1,3 @@
+export * from './catalog';
+export { listDoorSwings, type DoorSwing } from './door';
+export { countStairSteps } from './stair';
