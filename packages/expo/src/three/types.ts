@@ -1,11 +1,12 @@
-import type { OptionSolid } from '@basswood/core/kernel';
+import type { DisplayChunk, OptionSolid } from '@basswood/core/kernel';
+import type { Bounds } from '@basswood/core/math';
 import type { SceneDocument } from '@basswood/core/records';
 import type { Camera, Object3D, Plane } from 'three';
 import type { EditorState, PaneRole } from '~/store/editor-store';
 import type { CameraPose } from './camera/camera-pose';
 
-/** Everything that one frame of one pane shows. */
-export interface Frame {
+/** What one pane shows, apart from how it is viewed. */
+export interface FrameContent {
   document: SceneDocument;
   state: EditorState;
   role: PaneRole;
@@ -13,6 +14,15 @@ export interface Frame {
   solid: OptionSolid;
   /** False while a large solid is still opening. Calling `solid.display()` then would block the thread. */
   isSolidReady: boolean;
+  /** The chunks of `solid` that are evaluated so far. */
+  chunks: readonly DisplayChunk[];
+  /** Encloses the design, its context and its references. Null in an empty scene. */
+  sceneBounds: Bounds | null;
+  /** Increases when an imported reference changes. */
+  referenceVersion: number;
+}
+
+export interface Frame extends FrameContent {
   pose: CameraPose;
   camera: Camera;
   /** In layout points. */

@@ -9,3 +9,13 @@ export function getVolumeColor(volume: Volume, programTypes: readonly ProgramTyp
     volume.kind === 'context' || volume.kind === 'component' ? COLORS.plaster : COLORS.wood;
   return volume.color ?? programColor ?? defaultColor;
 }
+
+/** Returns the color of one part of `volume`. Only a component has parts other than its body. */
+export function getFinishColor(
+  volume: Volume,
+  finish: 'body' | 'trim' | 'glass',
+  programTypes: readonly ProgramType[],
+): string {
+  if (finish === 'body') return getVolumeColor(volume, programTypes);
+  return finish === 'glass' ? COLORS.glass : COLORS.card;
+}
