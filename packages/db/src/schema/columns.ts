@@ -1,0 +1,6 @@
+import { timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
+
+/** A timestamp column with the precision of a JavaScript Date, so that values round-trip exactly. */
+export function instant(): PgTimestampBuilderInitial<''> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
