@@ -1,2 +1,3 @@
+export * from './advisory-lock';
 export * from './client';
 export * from './schema';

@@ -12,7 +12,7 @@ export const DEFAULT_RATE_LIMITS = {
   joinFailuresPerAccount: 10,
   joinFailuresPerAddress: 100,
   joinFailuresOverall: 2000,
-  uploadKilobytesPerAccount: 2 * 1024 * 1024,
+  uploadBytesPerAccount: 2 * 1024 ** 3,
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

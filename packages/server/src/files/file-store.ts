@@ -1,11 +1,12 @@
 import type { Readable } from 'node:stream';
 
+export type ByteChunks = AsyncIterable<Uint8Array>;
+
 /** Immutable bytes under server-generated keys. */
 export interface FileStore {
-  /** Resolves once the bytes are durable. If `chunks` throws, nothing is stored. */
-  writeFile(storagePath: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
-  /** Returns null if there is no such file. */
-  openFile(storagePath: string): Promise<Readable | null>;
+  /** Resolves once the bytes are durable. After a rejection, the caller deletes the partial file. */
+  writeFile(storagePath: string, chunks: ByteChunks): Promise<void>;
+  openFile(storagePath: string): Promise<Readable>;
   /** Succeeds if there is no such file. */
   deleteFile(storagePath: string): Promise<void>;
 }
