@@ -23,3 +23,24 @@ export function isPointInRing([x, y]: Vec2, ring: readonly Vec2[]): boolean {
   }
   return isInside;
 }
+
+/** Returns the point on the boundary of `ring` that is nearest to the given point. */
+export function findClosestRingPoint([x, y]: Vec2, ring: readonly Vec2[]): Vec2 {
+  let closest = ring[0];
+  let minSquaredDistance = Infinity;
+  for (let index = 0, previous = ring.length - 1; index < ring.length; previous = index++) {
+    const start = ring[previous];
+    const edgeX = ring[index][0] - start[0];
+    const edgeY = ring[index][1] - start[1];
+    const projection = ((x - start[0]) * edgeX + (y - start[1]) * edgeY) / (edgeX * edgeX + edgeY * edgeY);
+    // A zero-length edge gives NaN, which selects its start.
+    const fraction = projection > 0 ? Math.min(1, projection) : 0;
+    const candidate: Vec2 = [start[0] + fraction * edgeX, start[1] + fraction * edgeY];
+    const squaredDistance = (candidate[0] - x) ** 2 + (candidate[1] - y) ** 2;
+    if (squaredDistance < minSquaredDistance) {
+      closest = candidate;
+      minSquaredDistance = squaredDistance;
+    }
+  }
+  return closest;
+}

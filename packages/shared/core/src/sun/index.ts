@@ -1,0 +1,3 @@
+export * from './site-clock';
+export * from './solar-position';
+export * from './sun-day';

@@ -1,0 +1,3 @@
+export * from './context-volumes';
+export * from './district';
+export * from './types';
