@@ -1,4 +1,5 @@
-import { Plane, Scene, type WebGLRenderer } from 'three';
+import { Plane, Scene, Vector2, type WebGLRenderer } from 'three';
+import type { ViewSize } from './camera/view-projection';
 import { createRenderer } from './create-renderer';
 import { createGroundLayer } from './ground-layer';
 import { createLightLayer } from './light-layer';
@@ -10,6 +11,7 @@ import type { Frame, LayerContext, ViewportLayer } from './types';
 export interface Stage {
   renderer: WebGLRenderer;
   scene: Scene;
+  setSize(size: ViewSize, pixelRatio: number): void;
   renderFrame(frame: Frame): void;
   dispose(): void;
 }
@@ -30,6 +32,13 @@ export function createStage(
   ];
   const scene = new Scene().add(...layers.map((layer) => layer.object));
 
+  function setSize({ width, height }: ViewSize, pixelRatio: number): void {
+    // Assigning a canvas its own size again would still reallocate it.
+    const isSameSize = renderer.getSize(new Vector2()).equals(new Vector2(width, height));
+    if (!isSameSize || renderer.getPixelRatio() !== pixelRatio)
+      renderer.setDrawingBufferSize(width, height, pixelRatio);
+  }
+
   function renderFrame(frame: Frame): void {
     const { clipPlane } = frame.state;
     context.clippingPlanes.length = 0;
@@ -48,5 +57,5 @@ export function createStage(
     renderer.dispose();
   }
 
-  return { renderer, scene, renderFrame, dispose };
+  return { renderer, scene, setSize, renderFrame, dispose };
 }

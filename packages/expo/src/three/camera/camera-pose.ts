@@ -45,6 +45,8 @@ const MIN_DISTANCE = 0.5;
 const MAX_DISTANCE = 3 * LIMITS.maxDistanceFromOrigin;
 const MIN_FIT_RADIUS = 2;
 const FIT_MARGIN = 1.15;
+const ORBIT_RADIANS_PER_POINT = 0.007;
+const LOOK_RADIANS_PER_POINT = 0.0035;
 
 /** A grid step is the smallest that is at least this fraction of the camera's distance. */
 const MIN_GRID_STEP_RATIO = 1 / 90;
@@ -84,8 +86,16 @@ export function getGridStep(pose: CameraPose, units: Units): number {
 }
 
 export function orbitPose(pose: CameraPose, azimuthDelta: number, elevationDelta: number): CameraPose {
+  // A plan or a section stays square to the screen.
+  if (pose.isOrthographic) return pose;
   const elevation = clampValue(pose.elevation + elevationDelta, -Math.PI / 2, Math.PI / 2);
   return { ...pose, azimuth: pose.azimuth + azimuthDelta, elevation };
+}
+
+/** Orbits by a drag in layout points. The scene follows the pointer, which in Walk turns the eye the other way. */
+export function dragOrbitPose(pose: CameraPose, deltaX: number, deltaY: number): CameraPose {
+  const speed = isFirstPerson(pose) ? -LOOK_RADIANS_PER_POINT : ORBIT_RADIANS_PER_POINT;
+  return orbitPose(pose, -deltaX * speed, deltaY * speed);
 }
 
 export function panPose(pose: CameraPose, rightMetres: number, upMetres: number): CameraPose {

@@ -14,3 +14,7 @@ export const membershipSchema = z.object({
   joinedAt: timestampSchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export function canEditScene(role: Role | null): boolean {
+  return role === 'owner' || role === 'editor';
+}

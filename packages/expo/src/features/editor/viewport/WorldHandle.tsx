@@ -1,0 +1,46 @@
+import type { Ray, Vec3 } from '@basswood/core/math';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import type { ScreenPoint } from '~/three/camera/view-projection';
+import { usePane } from './use-pane';
+import { WorldAnchor } from './WorldAnchor';
+
+interface WorldHandleProps {
+  point: Vec3;
+  /** Receives the ray through the dragged center of the handle, and that center's position in the pane. */
+  onDrag(ray: Ray, screenPoint: ScreenPoint): void;
+  onRelease?(): void;
+  children: ReactNode;
+}
+
+/** A `WorldAnchor` that can be dragged. */
+export function WorldHandle({ point, onDrag, onRelease, children }: WorldHandleProps): ReactNode {
+  const pane = usePane();
+  // The handle moves under the pointer, so positions are derived from window coordinates.
+  const windowToCenter = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      const center = pane.projectPoint(point);
+      if (center) windowToCenter.set({ x: center.x - absoluteX, y: center.y - absoluteY });
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const center = { x: absoluteX + windowToCenter.get().x, y: absoluteY + windowToCenter.get().y };
+      onDrag(pane.getRay(center), center);
+    })
+    .onEnd(() => onRelease?.());
+
+  return (
+    <WorldAnchor point={point}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="web:cursor-grab">
+          {children}
+        </View>
+      </GestureDetector>
+    </WorldAnchor>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
+import { PixelRatio } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import { getPaneOptionId, type PaneRole } from '~/store/editor-store';
+import { createCameraUpdater } from '~/three/camera/render-camera';
+import { createViewProjection, type ViewProjection, type ViewSize } from '~/three/camera/view-projection';
+import { createStage, type Stage } from '~/three/stage';
+import { getFrameContent } from '../session/frame-content';
+import { createFrameThrottle } from '../session/frame-throttle';
+import type { EditorFeature, EditorSession } from '../session/types';
+
+/** Long enough to finish any drag step in one frame, and short enough to keep taps responsive. */
+const EVALUATION_BUDGET_MS = 50;
+
+interface PaneState {
+  /** Replaced after every frame. */
+  view: ViewProjection | null;
+  /** The evaluated fraction of the solid. */
+  progress: number;
+  stage: Stage | null;
+}
+
+export interface PaneController {
+  role: PaneRole;
+  store: StoreApi<PaneState>;
+  getView(): ViewProjection;
+  setSize(size: ViewSize): void;
+  attachContext(gl: ExpoWebGLRenderingContext): void;
+  detachContext(): void;
+  /** Starts drawing on request, and returns the function that stops it. */
+  start(): () => void;
+}
+
+/** Draws one pane, and only when something has changed. */
+export function createPaneController(
+  session: EditorSession,
+  role: PaneRole,
+  features: readonly EditorFeature[],
+): PaneController {
+  const store = createStore<PaneState>(() => ({ view: null, progress: 1, stage: null }));
+  const updateCamera = createCameraUpdater();
+  const frameThrottle = createFrameThrottle(drawFrame);
+  let size: ViewSize = { width: 0, height: 0 };
+
+  function getView(): ViewProjection {
+    return createViewProjection(session.camera.getPose(), size, session.camera.getInsets());
+  }
+
+  function advanceEvaluation(): number {
+    const deadline = performance.now() + EVALUATION_BUDGET_MS;
+    const solid = session.solids.getSolid(getPaneOptionId(session.store.getState(), role));
+    return solid.advanceEvaluation(() => performance.now() > deadline);
+  }
+
+  function drawFrame(): void {
+    const { stage } = store.getState();
+    if (!stage || stage.renderer.xr.isPresenting || size.width === 0 || size.height === 0) return;
+    const progress = advanceEvaluation();
+    if (progress < 1) frameThrottle.request();
+
+    const content = getFrameContent(session, role, progress === 1);
+    const view = getView();
+    stage.setSize(size, PixelRatio.get());
+    stage.renderFrame({
+      ...content,
+      ...size,
+      pose: view.pose,
+      camera: updateCamera(view, content.sceneBounds),
+    });
+    (stage.renderer.getContext() as ExpoWebGLRenderingContext).endFrameEXP();
+    store.setState({ view, progress });
+  }
+
+  function detachContext(): void {
+    store.getState().stage?.dispose();
+    store.setState({ stage: null });
+  }
+
+  function attachContext(gl: ExpoWebGLRenderingContext): void {
+    detachContext();
+    const stage = createStage(gl, (context) =>
+      features.flatMap((feature) => feature.createLayers?.(session, context) ?? []),
+    );
+    store.setState({ stage });
+    frameThrottle.request();
+  }
+
+  function setSize(nextSize: ViewSize): void {
+    size = nextSize;
+    frameThrottle.request();
+  }
+
+  function start(): () => void {
+    const unsubscribe = session.subscribeToFrameRequests(frameThrottle.request);
+    return () => {
+      unsubscribe();
+      frameThrottle.cancel();
+      detachContext();
+    };
+  }
+
+  return { role, store, getView, setSize, attachContext, detachContext, start };
+}
