@@ -10,8 +10,8 @@ interface SceneFileUpload {
 }
 
 /** Throws a UserFacingError, or the platform's own error when `init.signal` aborts the request. */
-async function requestFile(path: string, init: RequestInit): Promise<Response> {
-  const response = await fetchWithToken(`${API_URL}/api/${path}`, init).catch((error: unknown) => {
+async function requestFile(url: string, init: RequestInit): Promise<Response> {
+  const response = await fetchWithToken(url, init).catch((error: unknown) => {
     throw init.signal?.aborted ? error : new UserFacingError(UNREACHABLE_MESSAGE, { cause: error });
   });
   if (response.ok) return response;
@@ -26,16 +26,23 @@ export async function uploadSceneFile({
   bytes,
   signal,
 }: SceneFileUpload): Promise<{ storagePath: string; sizeBytes: number }> {
-  const response = await requestFile(`scenes/${encodeURIComponent(sceneId)}/files?kind=${kind}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/octet-stream' },
-    body: bytes as Uint8Array<ArrayBuffer>,
-    signal,
-  });
+  const response = await requestFile(
+    `${API_URL}/api/scenes/${encodeURIComponent(sceneId)}/files?kind=${kind}`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/octet-stream' },
+      body: bytes as Uint8Array<ArrayBuffer>,
+      signal,
+    },
+  );
   return response.json();
 }
 
+export function getFileUrl(storagePath: string): string {
+  return `${API_URL}/api/files/${encodeURIComponent(storagePath)}`;
+}
+
 export async function downloadSceneFile(storagePath: string, signal?: AbortSignal): Promise<Uint8Array> {
-  const response = await requestFile(`files/${encodeURIComponent(storagePath)}`, { signal });
+  const response = await requestFile(getFileUrl(storagePath), { signal });
   return new Uint8Array(await response.arrayBuffer());
 }

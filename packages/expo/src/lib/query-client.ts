@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { useAuthStore } from '~/store/auth-store';
 import { getHttpStatus } from './errors';
 
 const MAX_RETRY_COUNT = 1;
@@ -18,4 +19,9 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+// Query keys do not name the user, so the next user must not find these entries.
+useAuthStore.subscribe(({ token }, previous) => {
+  if (token === null && previous.token !== null) queryClient.clear();
 });

@@ -1,3 +1,5 @@
+import { getErrorMessage } from './errors';
+
 export interface Toast {
   message: string;
   kind: 'info' | 'success' | 'error';
@@ -12,6 +14,10 @@ const listeners = new Set<(toast: Toast) => void>();
 export function showToast(message: string, kind: Toast['kind'] = 'info'): void {
   const durationMs = Math.max(MIN_DURATION_MS, message.length * READING_MS_PER_CHARACTER);
   for (const listener of listeners) listener({ message, kind, durationMs });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 /** Registers a display for toasts, such as the screen or a headset. Returns the unsubscribe function. */

@@ -1,4 +1,5 @@
 import { useFormik, type FormikErrors } from 'formik';
+import { useEffect } from 'react';
 import type { z } from 'zod';
 import { getErrorMessage } from './errors';
 
@@ -7,6 +8,8 @@ type TextValues = Record<string, string>;
 interface FormOptions<Values extends TextValues, Output> {
   schema: z.ZodType<Output>;
   initialValues: Values;
+  /** Makes the first submission as soon as the values are valid, as for a pasted or linked code. */
+  shouldAutoSubmit?: boolean;
   /** Receives the schema's output. The message of a thrown error is shown at the first field. */
   onSubmit: (values: Output) => Promise<void>;
 }
@@ -29,6 +32,7 @@ interface Form<Values extends TextValues> {
 export function useForm<Values extends TextValues, Output>({
   schema,
   initialValues,
+  shouldAutoSubmit = false,
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values> {
   const formik = useFormik({
@@ -48,8 +52,15 @@ export function useForm<Values extends TextValues, Output>({
     },
   });
 
+  const { handleSubmit } = formik;
+  const isAutoSubmitDue =
+    shouldAutoSubmit && formik.submitCount === 0 && schema.safeParse(formik.values).success;
+  useEffect(() => {
+    if (isAutoSubmitDue) handleSubmit();
+  }, [isAutoSubmitDue, handleSubmit]);
+
   function submit(): void {
-    if (!formik.isSubmitting) formik.handleSubmit();
+    if (!formik.isSubmitting) handleSubmit();
   }
 
   function getFieldProps(name: keyof Values & string): FieldProps {

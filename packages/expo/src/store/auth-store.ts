@@ -50,3 +50,8 @@ export function useAccount(): Account {
   if (!account) throw new Error('useAccount requires a signed-in user.');
   return account;
 }
+
+/** True once the user has a token and has chosen a display name. */
+export function useIsSignedIn(): boolean {
+  return useAuthStore(({ token, account }) => token !== null && account?.needsDisplayName === false);
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+import { useAccount } from '~/store/auth-store';
+import { writeOpenSessionFlag } from './open-session-flag';
+
+/** Keeps the flag set while the scene is in the foreground. The system may end a background app normally. */
+export function useOpenSessionFlag(sceneId: string): void {
+  const userId = useAccount().id;
+
+  useEffect(() => {
+    function updateFlag(status: AppStateStatus): void {
+      void writeOpenSessionFlag(status === 'active' ? { userId, sceneId } : null);
+    }
+
+    updateFlag(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFlag);
+    return () => {
+      subscription.remove();
+      void writeOpenSessionFlag(null);
+    };
+  }, [userId, sceneId]);
+}
