@@ -2,6 +2,7 @@ import { COLORS } from '@basswood/config/tokens';
 import type { DisplayChunk, Finish, OptionSolid, PlacedVolume } from '@basswood/core/kernel';
 import { DEFAULT_FLOOR_HEIGHT, getFinishColor, type ProgramType, type Volume } from '@basswood/core/records';
 import { BufferAttribute, type BufferGeometry } from 'three';
+import type { Frame } from '../types';
 
 export interface Palette {
   programTypes: readonly ProgramType[];
@@ -9,7 +10,13 @@ export interface Palette {
   overrideColor: string | null;
 }
 
-function getSurfaceColor(volume: Volume, finish: Finish, palette: Palette): string {
+export function getPalette({ document, state }: Frame): Palette {
+  const { programTypes } = document.scene;
+  if (state.comparison?.mode === 'changes') return { programTypes, overrideColor: COLORS.wood };
+  return { programTypes, overrideColor: state.isSunHoursVisible ? COLORS.card : null };
+}
+
+export function getSurfaceColor(volume: Volume, finish: Finish, palette: Palette): string {
   const keepsOwnColor = finish === 'glass' || volume.kind === 'context';
   if (palette.overrideColor && !keepsOwnColor) return palette.overrideColor;
   return getFinishColor(volume, finish, palette.programTypes);

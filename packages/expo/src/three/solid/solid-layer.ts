@@ -13,17 +13,11 @@ import {
 } from 'three';
 import { createSurfaceMaterial } from '../surface-material';
 import type { Frame, LayerContext, ViewportLayer } from '../types';
-import { setChunkStyle, type Palette } from './chunk-style';
+import { getPalette, setChunkStyle, type Palette } from './chunk-style';
 
 const GLASS_OPACITY = 0.4;
 
 type ChunkObjects = [faces: Mesh, edges: LineSegments];
-
-function getPalette({ document, state }: Frame): Palette {
-  const { programTypes } = document.scene;
-  if (state.comparison?.mode === 'changes') return { programTypes, overrideColor: COLORS.wood };
-  return { programTypes, overrideColor: state.isSunHoursVisible ? COLORS.card : null };
-}
 
 function createChunkGeometry(chunk: DisplayChunk, positions: Float32Array): BufferGeometry {
   const geometry = new BufferGeometry().setAttribute('position', new BufferAttribute(positions, 3));
