@@ -1,7 +1,36 @@
 import type { Edit, Presence, Result, Revision, SceneDocument } from '@basswood/core/records';
+import type { Acknowledgement, Gesture, Snapshot } from '@basswood/sync/protocol';
+
+/** The server's end of a WebSocket. */
+export interface ServerSocket {
+  send(text: string): void;
+  /** Returns the number of bytes that the client has yet to read. */
+  getBufferedBytes(): number;
+  close(closeCode: number): void;
+  /** Closes without a handshake, and frees the send buffer. */
+  terminate(): void;
+}
+
+export interface SocketIdentity {
+  sceneId: string;
+  userId: string;
+  signInId: string;
+  clientId: string;
+}
+
+export interface SocketListener {
+  handleMessage(text: string): void;
+  handleClose(): void;
+}
 
 /** The only writer of scene contents, and the owner of every open socket. */
 export interface SceneHub {
+  /** Seats an authenticated socket and sends its welcome, or closes it with the reason. */
+  acceptSocket(socket: ServerSocket, identity: SocketIdentity): SocketListener;
+  /** Resolves after the commit. Rejects with a RejectionError for a non-member or a gap in `n`. */
+  submitGestures(sceneId: string, userId: string, gestures: Gesture[]): Promise<Acknowledgement>;
+  /** Rejects with a RejectionError for a non-member. */
+  readSnapshot(sceneId: string, userId: string): Promise<Snapshot>;
   listParticipants(sceneId: string): Presence[];
   /** Returns a consistent snapshot. The caller checks membership. */
   readDocument(sceneId: string): Promise<SceneDocument>;

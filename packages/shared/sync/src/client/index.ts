@@ -1,1 +1,4 @@
+export * from './drain-queues';
+export * from './environment';
+export * from './scene-client';
 export * from './types';

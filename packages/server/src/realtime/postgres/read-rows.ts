@@ -1,0 +1,124 @@
+import type { EntityType, SceneSettings } from '@basswood/core/records';
+import { scenes, sceneSyncStates, type Transaction } from '@basswood/db';
+import { applyFields, type Row } from '@basswood/sync/merge';
+import type { Entity, Fields, RecordRef, SceneRecord } from '@basswood/sync/protocol';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { RECORD_ENTITIES, RECORD_TABLES, STUDY_ENTITIES, STUDY_TABLES } from './tables';
+
+function toRecord(entity: Entity, columns: Fields): SceneRecord {
+  const fields = { ...columns };
+  for (const name in fields) if (fields[name] instanceof Date) fields[name] = fields[name].toISOString();
+  return applyFields(entity, {}, fields);
+}
+
+async function readRecordRows(
+  transaction: Transaction,
+  sceneId: string,
+  entity: EntityType,
+  filter: SQL,
+): Promise<Row[]> {
+  const table = RECORD_TABLES[entity];
+  const tableRows = await transaction
+    .select()
+    .from(table)
+    .where(and(eq(table.sceneId, sceneId), filter))
+    .orderBy(table.id);
+  return tableRows.map(({ stamps, deleted, updatedAt, sceneId: _sceneId, ...columns }) => {
+    const fields: Fields = columns;
+    if (entity === 'volume') fields.updatedAt = updatedAt;
+    if (entity === 'option' || entity === 'reference') fields.sceneId = sceneId;
+    return {
+      entity,
+      entityId: columns.id,
+      record: toRecord(entity, fields),
+      version: updatedAt.getTime(),
+      isDeleted: deleted,
+      stamps: stamps as Row['stamps'],
+    };
+  });
+}
+
+async function readSettingsRow(transaction: Transaction, sceneId: string): Promise<Row> {
+  const {
+    id,
+    ownerId,
+    name,
+    units,
+    geoOrigin,
+    activeOptionId,
+    revision,
+    northAngle,
+    programTypes,
+    siteOutline,
+    sunAreas,
+  } = scenes;
+  const [{ record, updatedAt, stamps }] = await transaction
+    .select({
+      record: {
+        id,
+        ownerId,
+        name,
+        units,
+        geoOrigin,
+        activeOptionId,
+        revision,
+        northAngle,
+        programTypes,
+        siteOutline,
+        sunAreas,
+      },
+      updatedAt: sceneSyncStates.updatedAt,
+      stamps: sceneSyncStates.stamps,
+    })
+    .from(scenes)
+    .leftJoin(sceneSyncStates, eq(sceneSyncStates.sceneId, scenes.id))
+    .where(eq(scenes.id, sceneId));
+  return {
+    entity: 'scene',
+    entityId: sceneId,
+    record: record satisfies SceneSettings,
+    version: updatedAt?.getTime() ?? 0,
+    isDeleted: false,
+    stamps: (stamps ?? {}) as Row['stamps'],
+  };
+}
+
+export async function readLiveRows(transaction: Transaction, sceneId: string): Promise<Row[]> {
+  let rows = [await readSettingsRow(transaction, sceneId)];
+  for (const entity of STUDY_ENTITIES) {
+    const table = STUDY_TABLES[entity];
+    for (const columns of await transaction.select().from(table).where(eq(table.sceneId, sceneId))) {
+      rows.push({
+        entity,
+        entityId: sceneId,
+        record: toRecord(entity, columns),
+        version: 0,
+        isDeleted: false,
+        stamps: {},
+      });
+    }
+  }
+  for (const entity of RECORD_ENTITIES) {
+    rows = rows.concat(
+      await readRecordRows(transaction, sceneId, entity, eq(RECORD_TABLES[entity].deleted, false)),
+    );
+  }
+  return rows;
+}
+
+export async function readTombstones(
+  transaction: Transaction,
+  sceneId: string,
+  refs: readonly RecordRef[],
+): Promise<Row[]> {
+  let rows: Row[] = [];
+  for (const entity of RECORD_ENTITIES) {
+    const ids = refs.filter((ref) => ref.entity === entity).map(({ entityId }) => entityId);
+    if (ids.length === 0) continue;
+    const table = RECORD_TABLES[entity];
+    // One array parameter, because a statement can have at most 65,535 parameters.
+    const filter = sql`${table.deleted} and ${table.id} = any(${sql.param(ids)})`;
+    rows = rows.concat(await readRecordRows(transaction, sceneId, entity, filter));
+  }
+  return rows;
+}

@@ -1,0 +1,5 @@
+export * from './connection';
+export * from './gesture';
+export * from './messages';
+export * from './scheduler';
+export * from './serialization';

@@ -1,0 +1,3 @@
+export * from './process-locks';
+export * from './scene-storage';
+export * from './types';
