@@ -17,6 +17,7 @@ export async function startLocalIdentityProvider({ host = '127.0.0.1', port = 0 
     settings,
     provider: createOpenIdProvider(settings),
     claims: {} as Record<string, unknown>,
+    service: server.service,
     stop: () => server.stop(),
   };
   server.service.on('beforeTokenSigning', (token) => Object.assign(token.payload, standIn.claims));

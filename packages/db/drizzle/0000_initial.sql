@@ -254,5 +254,6 @@ CREATE INDEX "notices_user_id_index" ON "notices" USING btree ("user_id");--> st
 CREATE INDEX "files_scene_id_index" ON "files" USING btree ("scene_id");--> statement-breakpoint
 CREATE INDEX "map_buildings_bounds_index" ON "map_buildings" USING gist (box(point("west", "south"), point("east", "north")));--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_scene_id_joined_at_user_id_index" ON "memberships" USING btree ("scene_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "removed_members_user_id_index" ON "removed_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "scenes_owner_id_index" ON "scenes" USING btree ("owner_id");

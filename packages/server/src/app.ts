@@ -32,13 +32,13 @@ export function createApp(context: ServerContext, options: AppOptions, isAvailab
   app.use(createSecurityHeaders(crashReportOrigin));
   if (corsOrigin) app.use('/api/*', cors({ origin: corsOrigin, maxAge: 7200 }));
   app.use('/api/*', logRequests(context.logger), compress(), async (c, next) => {
-    c.header('Cache-Control', 'no-store');
     if (!isAvailable())
       throw new TRPCError({
         code: 'SERVICE_UNAVAILABLE',
         message: 'The server is unavailable. Try again shortly.',
       });
     await next();
+    if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
   });
 
   app.get('/api/health', (c) => c.json({ status: 'ok' }));

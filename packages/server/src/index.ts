@@ -1,11 +1,12 @@
 export { findOrCreateUser, updateAccount } from './accounts/users';
 export { createOpenIdProvider } from './auth/openid-provider';
+export { createSignIn } from './auth/sign-ins';
 export type { ServerContext } from './context';
 export { createDiskFileStore } from './files/disk-file-store';
 export { storeSceneFile } from './files/scene-files';
 export type { Mailer, MailMessage } from './mail/mailer';
 export { loadMapContext } from './map/context-service';
-export { describeError, loadEnvironmentFile, waitForShutdownSignal } from './process';
+export { describeError, waitForShutdownSignal } from './process';
 export { createScene } from './scenes/create-scene';
 export { startServer, type RunningServer, type ServerOptions } from './server';
 export { systemClock, type Clock, type Services } from './services';

@@ -5,7 +5,7 @@ import { pino } from 'pino';
 import { createOpenIdProvider } from './auth/openid-provider';
 import { createDiskFileStore } from './files/disk-file-store';
 import { createSmtpMailer } from './mail/smtp-mailer';
-import { describeError, loadEnvironmentFile, waitForShutdownSignal } from './process';
+import { describeError, waitForShutdownSignal } from './process';
 import { startServer } from './server';
 import { systemClock, type Services } from './services';
 import { parseSettings, type Settings } from './settings';
@@ -44,7 +44,6 @@ async function runServer(settings: Settings): Promise<void> {
 }
 
 try {
-  loadEnvironmentFile();
   await runServer(parseSettings(process.env));
 } catch (error) {
   console.error(describeError(error));

@@ -1,10 +1,3 @@
-import { existsSync } from 'node:fs';
-
-/** Loads `.env` from the working directory, if it exists. Variables that are already set take precedence. */
-export function loadEnvironmentFile(): void {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-}
-
 export function waitForShutdownSignal(): Promise<void> {
   return new Promise((resolve) => {
     // The handlers stay installed, because npm forwards a Ctrl-C that this process has already received.

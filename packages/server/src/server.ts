@@ -17,7 +17,8 @@ export interface ServerOptions extends AppOptions {
   /** The address of `services.db`, for the advisory lock's own connection. */
   databaseUrl: string;
   migrationsDirectory: string;
-  mapDataDirectory: string;
+  /** The bundled districts, which are imported once. */
+  mapDataDirectory?: string;
   lockTimeoutMs?: number;
   rateLimits?: Partial<RateLimits>;
 }
@@ -45,7 +46,7 @@ export async function startServer(services: Services, options: ServerOptions): P
   let listener: Listener;
   try {
     await migrateDatabase(services.db, options.migrationsDirectory);
-    await importBundledDistricts(services.db, options.mapDataDirectory);
+    if (options.mapDataDirectory) await importBundledDistricts(services.db, options.mapDataDirectory);
     await runCleanup(services);
     const app = createApp(context, options, () => lock.isHeld() && !isStopping);
     listener = await startListener(app, options.host, options.port);

@@ -50,7 +50,11 @@ export const memberships = pgTable(
     role: text().$type<Role>().notNull(),
     joinedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.sceneId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.sceneId, table.userId] }),
+    index().on(table.userId),
+    index().on(table.sceneId, table.joinedAt, table.userId),
+  ],
 );
 
 /** Accounts that cannot join the scene with any code until its owner readmits them. */

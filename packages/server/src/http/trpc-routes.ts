@@ -9,6 +9,7 @@ import { getClientAddress } from './client-address';
 
 /** Files and gestures have routes of their own, so every procedure's input is small. */
 const MAX_BODY_BYTES = 64 * 1024;
+const MAX_BATCH_SIZE = 32;
 
 export function createTrpcRoutes(context: ServerContext, trustedProxyCount: number): Hono {
   return new Hono().on(
@@ -26,6 +27,7 @@ export function createTrpcRoutes(context: ServerContext, trustedProxyCount: numb
     trpcServer({
       endpoint: '/api/trpc',
       router: apiRouter,
+      maxBatchSize: MAX_BATCH_SIZE,
       createContext: (_options, c) =>
         ({
           ...context,

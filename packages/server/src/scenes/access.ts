@@ -1,4 +1,4 @@
-import type { Role } from '@basswood/core/records';
+import { canEditScene, type Role } from '@basswood/core/records';
 import { memberships, scenes, type Executor, type Transaction } from '@basswood/db';
 import { TRPCError } from '@trpc/server';
 import { and, eq } from 'drizzle-orm';
@@ -35,7 +35,7 @@ export async function requireRole(
   if (minimumRole === 'owner' && access !== 'owner') {
     throw new TRPCError({ code: 'FORBIDDEN', message: 'Only the owner of the scene can do this.' });
   }
-  if (minimumRole === 'editor' && access === 'viewer') {
+  if (minimumRole === 'editor' && !canEditScene(access)) {
     throw new TRPCError({ code: 'FORBIDDEN', message: 'Viewers cannot edit this scene.' });
   }
   return access;
