@@ -24,15 +24,19 @@ export interface ComponentPart {
   finish: Finish;
 }
 
+export type DisplayLayer = 'solid' | 'component' | 'glass' | 'context';
+
 /** Geometry that uploads as a whole. A chunk is immutable: a change replaces the object. */
 export interface DisplayChunk {
-  layer: 'solid' | 'component' | 'glass' | 'context';
+  layer: DisplayLayer;
   /** `positions` and `edges` are relative to this point, which keeps float32 precise far from the origin. */
   origin: Vec3;
   bounds: Bounds;
   positions: Float32Array;
   normals: Float32Array;
   indices: Uint16Array | Uint32Array;
+  /** The vertex count of each convex polygon. Its vertices are consecutive, counter-clockwise from outside. */
+  polygonSizes: Uint16Array;
   /** Two points per visible edge: no triangle diagonals and no seams between flush volumes. */
   edges: Float32Array;
   /** Consecutive ranges of vertices and triangles, in buffer order. */
@@ -62,7 +66,7 @@ export interface TriangleMesh {
 export interface QueryFilter {
   /** Ignores what this plane hides. A ray that enters the solid through the cut hits the section fill. */
   clip?: Plane | null;
-  /** Ignores the surfaces and edges of these volumes. */
+  /** Answers as if these volumes were absent: an excluded cut or door leaves no opening. */
   excludeIds?: ReadonlySet<string>;
 }
 
@@ -87,7 +91,7 @@ export interface SnapFeatures {
 /** A convex polygon of a slice, counter-clockwise about the plane's normal. */
 export interface SliceFill {
   volumeId: string;
-  layer: DisplayChunk['layer'];
+  layer: DisplayLayer;
   /** World coordinates: x, y, z for each corner. */
   points: ArrayLike<number>;
 }
@@ -103,9 +107,12 @@ export interface OptionSolid {
   readonly failures: ReadonlyMap<string, string>;
 
   apply(patch: SolidPatch): void;
-  /** Evaluates pending surfaces until `shouldYield` returns true. Returns the fraction done, from 0 to 1. */
+  /**
+   * Evaluates pending surfaces until `shouldYield` returns true, and returns the fraction done, from 0 to 1. A
+   * small edit is always finished in one call, so that a drag never lags.
+   */
   advanceEvaluation(shouldYield: () => boolean): number;
-  /** Returns the chunks that are complete, and evaluates nothing. */
+  /** Evaluates nothing. Returns what is ready of a first evaluation, and after that the last complete display. */
   getReadyDisplay(): SolidDisplay;
   /** Brings triangles, normals, owners and edges up to date. */
   display(): SolidDisplay;
@@ -123,8 +130,11 @@ export interface OptionSolid {
   castRay(ray: Ray, filter?: QueryFilter): SolidHit | null;
   containsPoint(point: Vec3): boolean;
   findSnapFeatures(center: Vec3, radius: number, filter?: QueryFilter): SnapFeatures;
-  /** Fills of the `solid` layer are disjoint. */
-  slice(plane: Plane): SliceFill[];
+  /**
+   * Fills of the `solid` layer are disjoint, and those of one volume are consecutive. A plane that lies on a face
+   * cuts just on the side that its normal points to.
+   */
+  slice(plane: Plane, filter?: Pick<QueryFilter, 'excludeIds'>): SliceFill[];
   /** In m³, without components and context. */
   measureVolume(): number;
   estimateMemoryBytes(): number;
@@ -133,4 +143,13 @@ export interface OptionSolid {
   toMesh(): TriangleMesh;
   /** Returns one add volume with its cuts applied, or one component or context volume, as a closed mesh. */
   toVolumeMesh(id: string): TriangleMesh;
+}
+
+/** The evaluated solid of each option, with its context, kept in step with the document. */
+export interface OptionSolids {
+  getSolid(optionId: string): OptionSolid;
+  /** Shows `patch` on top of the document, in place of the option's previous preview. Null ends the preview. */
+  setPreview(optionId: string, patch: SolidPatch | null): void;
+  /** Called after any solid changes, on each step of a drag too. */
+  subscribe(listener: () => void): () => void;
 }

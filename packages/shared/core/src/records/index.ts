@@ -5,6 +5,7 @@ export * from './fields';
 export * from './limits';
 export * from './option';
 export * from './presence';
+export * from './profile';
 export * from './reference';
 export * from './result';
 export * from './revision';

@@ -1,0 +1,127 @@
+import { measureSquaredLength, measureTriangleHeight } from './triangle';
+import { WELD_TOLERANCE, type WeldedPolygons } from './weld';
+
+/** The width, in metres, up to which a gap is closed in the first pass: that of a T-junction with rounding error. */
+const FIRST_PASS_WIDTH = 1e-9;
+/** A wider gap gets a triangle of its own, since bending an edge across it would warp that edge's polygon. */
+const MAX_SPLIT_WIDTH = 4 * WELD_TOLERANCE;
+
+/** An edge of a polygon, linked to the next one round that polygon. */
+interface HalfEdge {
+  start: number;
+  end: number;
+  next: HalfEdge;
+}
+
+function removeElement<Item>(items: Item[], item: Item): void {
+  items[items.indexOf(item)] = items[items.length - 1];
+  items.pop();
+}
+
+/**
+ * Closes a mesh like a zip. An edge is open while no edge runs the other way between its ends. Open edges always
+ * form closed loops, which here are slits of almost no width: T-junctions, and hairline cracks on noisy input.
+ * Each step replaces two consecutive open edges by at most one, so it always ends, and with no open edge.
+ */
+class Stitcher {
+  readonly firstEdges: HalfEdge[] = [];
+  private readonly positions: number[];
+  /** For each vertex, the open edges that start or end there. */
+  private readonly openEdges: HalfEdge[][] = [];
+
+  constructor({ positions, loops }: WeldedPolygons) {
+    this.positions = positions;
+    for (let offset = 0; offset < positions.length; offset += 3) this.openEdges.push([]);
+    for (const loop of loops) this.addPolygon(loop);
+  }
+
+  closeGaps(): void {
+    let vertices = this.openEdges.map((_, vertex) => vertex);
+    // Narrow gaps go first, so that each edge meets its true counterpart.
+    for (let maxWidth = FIRST_PASS_WIDTH; vertices.length > 0; maxWidth *= 4) {
+      const pending = vertices.slice();
+      while (pending.length > 0) this.closeGapAt(pending.pop()!, maxWidth, pending);
+      vertices = vertices.filter((vertex) => this.openEdges[vertex].length > 0);
+    }
+  }
+
+  private addPolygon(loop: number[]): void {
+    const last: HalfEdge = { start: loop[loop.length - 1], end: loop[0], next: null! };
+    let first = last;
+    this.pairOrOpen(last);
+    for (let index = loop.length - 2; index >= 0; index--) {
+      first = { start: loop[index], end: first.start, next: first };
+      this.pairOrOpen(first);
+    }
+    last.next = first;
+    this.firstEdges.push(first);
+  }
+
+  private pairOrOpen(edge: HalfEdge): void {
+    const candidates = this.openEdges[edge.start];
+    for (let index = 0; index < candidates.length; index++) {
+      if (candidates[index].start === edge.end) return this.removeOpenEdge(candidates[index]);
+    }
+    candidates.push(edge);
+    this.openEdges[edge.end].push(edge);
+  }
+
+  private removeOpenEdge(edge: HalfEdge): void {
+    removeElement(this.openEdges[edge.start], edge);
+    removeElement(this.openEdges[edge.end], edge);
+  }
+
+  private splitEdge(edge: HalfEdge, vertex: number): void {
+    this.removeOpenEdge(edge);
+    edge.next = { start: vertex, end: edge.end, next: edge.next };
+    edge.end = vertex;
+    this.pairOrOpen(edge);
+    this.pairOrOpen(edge.next);
+  }
+
+  /** Closes one gap between an edge into `vertex` and an edge out of it, and queues the vertices that it affects. */
+  private closeGapAt(vertex: number, maxWidth: number, pending: number[]): void {
+    const edges = this.openEdges[vertex];
+    for (const incoming of edges) {
+      if (incoming.end !== vertex) continue;
+      for (const outgoing of edges) {
+        if (outgoing.start !== vertex) continue;
+        const { start } = incoming;
+        const { end } = outgoing;
+        if (!this.closeGap(incoming, outgoing, maxWidth)) continue;
+        pending.push(vertex, start, end);
+        return;
+      }
+    }
+  }
+
+  private closeGap(incoming: HalfEdge, outgoing: HalfEdge, maxWidth: number): boolean {
+    const { positions } = this;
+    const { start, end: vertex } = incoming;
+    const { end } = outgoing;
+    const incomingLength = measureSquaredLength(positions, start, vertex);
+    const outgoingLength = measureSquaredLength(positions, vertex, end);
+    const chordLength = measureSquaredLength(positions, start, end);
+    const isTip = chordLength < incomingLength || chordLength < outgoingLength;
+    // Where the loop runs straight on, the vertex waits for the zip to reach it from a tip of the slit.
+    if (!isTip && maxWidth <= MAX_SPLIT_WIDTH) return false;
+    const width = measureTriangleHeight(positions, start, vertex, end);
+    if (width > maxWidth) return false;
+
+    if (!isTip || width > MAX_SPLIT_WIDTH) this.addPolygon([end, vertex, start]);
+    else if (incomingLength > outgoingLength) this.splitEdge(incoming, end);
+    else this.splitEdge(outgoing, start);
+    return true;
+  }
+}
+
+/** Returns loops in which every edge has a counterpart that runs the other way. */
+export function stitchLoops(welded: WeldedPolygons): number[][] {
+  const stitcher = new Stitcher(welded);
+  stitcher.closeGaps();
+  return stitcher.firstEdges.map((first) => {
+    const loop = [first.start];
+    for (let edge = first.next; edge !== first; edge = edge.next) loop.push(edge.start);
+    return loop;
+  });
+}

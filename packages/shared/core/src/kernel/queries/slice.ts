@@ -1,0 +1,190 @@
+import { crossVectors, normalizeVector, scaleVector, type Plane, type Vec3 } from '../../math';
+import type { Box } from '../geometry/box';
+import { measureLocalBox, type PlaneList } from '../geometry/frame';
+import type { Prism } from '../geometry/prism';
+import { HIDDEN_TAG, splitTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
+import { compareByRank, outranks, type Body } from '../model/body';
+import type { BodyIndex } from '../model/body-index';
+import type { Cover } from '../surface/cover';
+import { clipFace } from '../surface/face-clipper';
+import { liftPolygon, type FaceFrame } from '../surface/tile';
+import { CLIP_TOLERANCE, CONTACT_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
+import type { SliceFill } from '../types';
+
+/** Against parallel faces the plane counts as moved this far along its normal, so a plane on a face is stable. */
+const PLANE_SHIFT = 4e-6;
+const NEAR_PLANE: Box = [-Infinity, -Infinity, -CONTACT_TOLERANCE, Infinity, Infinity, CONTACT_TOLERANCE];
+
+/** Where the plane crosses one convex piece. */
+interface PieceSection extends Cover {
+  body: Body;
+  /** The overlapping sections of higher rank. */
+  covers: PieceSection[] | null;
+}
+
+interface SliceFrame {
+  toWorld: FaceFrame;
+  axisPlanes: PlaneList;
+}
+
+function createSliceFrame({ normal, offset }: Plane): SliceFrame {
+  const reference: Vec3 = Math.abs(normal[2]) < Math.SQRT1_2 ? [0, 0, 1] : [0, 1, 0];
+  const uAxis = normalizeVector(crossVectors(reference, normal));
+  const vAxis = crossVectors(normal, uAxis);
+  return {
+    toWorld: [...scaleVector(normal, offset), ...uAxis, ...vAxis],
+    axisPlanes: [...uAxis, 0, ...vAxis, 0, ...normal, offset],
+  };
+}
+
+function createBoxTest({ normal: [x, y, z], offset }: Plane): (box: Box) => boolean {
+  const [lowX, lowY, lowZ] = [x < 0 ? 3 : 0, y < 0 ? 4 : 1, z < 0 ? 5 : 2];
+  const [highX, highY, highZ] = [3 - lowX, 5 - lowY, 7 - lowZ];
+  const [min, max] = [offset - CONTACT_TOLERANCE, offset + CONTACT_TOLERANCE];
+  return (box) =>
+    x * box[lowX] + y * box[lowY] + z * box[lowZ] <= max &&
+    x * box[highX] + y * box[highY] + z * box[highZ] >= min;
+}
+
+/** Returns the lines in which `planes` meet the slice, or null when a parallel one excludes all of it. */
+function listSectionLines(planes: PlaneList, axisPlanes: PlaneList): number[] | null {
+  const {
+    0: ux,
+    1: uy,
+    2: uz,
+    4: vx,
+    5: vy,
+    6: vz,
+    8: normalX,
+    9: normalY,
+    10: normalZ,
+    11: offset,
+  } = axisPlanes;
+  const lines: number[] = [];
+  for (let index = 0; index < planes.length; index += 4) {
+    const x = planes[index];
+    const y = planes[index + 1];
+    const z = planes[index + 2];
+    const a = x * ux + y * uy + z * uz;
+    const b = x * vx + y * vy + z * vz;
+    const slope = Math.sqrt(a * a + b * b);
+    const shift = slope < PARALLEL_TOLERANCE ? PLANE_SHIFT : 0;
+    const c = (x * normalX + y * normalY + z * normalZ) * (offset + shift) - planes[index + 3];
+    if (slope > Number.EPSILON) lines.push(a / slope, b / slope, c / slope);
+    else if (c > 0) return null;
+  }
+  return lines;
+}
+
+function collectSections(
+  body: Body,
+  prism: Prism,
+  { axisPlanes }: SliceFrame,
+  sections: PieceSection[],
+): PieceSection[] {
+  const pieces = prism.getPieces();
+  for (let index = 0; index < pieces.length; index++) {
+    const box = measureLocalBox(pieces[index].orientedBox, axisPlanes, NEAR_PLANE);
+    const lines = box && listSectionLines(pieces[index].planes, axisPlanes);
+    if (lines)
+      sections.push({
+        minU: box[0],
+        minV: box[1],
+        maxU: box[3],
+        maxV: box[4],
+        lines,
+        material: null,
+        body,
+        covers: null,
+      });
+  }
+  return sections;
+}
+
+function createSectionPolygon({ minU, minV, maxU, maxV, lines }: PieceSection): TaggedPolygon | null {
+  let polygon: TaggedPolygon | null = [
+    minU,
+    minV,
+    HIDDEN_TAG,
+    maxU,
+    minV,
+    HIDDEN_TAG,
+    maxU,
+    maxV,
+    HIDDEN_TAG,
+    minU,
+    maxV,
+    HIDDEN_TAG,
+  ];
+  for (let line = 0; polygon && line < lines.length; line += 3) {
+    polygon = splitTaggedPolygon(polygon, lines[line], lines[line + 1], lines[line + 2], HIDDEN_TAG, null);
+  }
+  return polygon;
+}
+
+/** Sweeps along u to find the overlapping pairs, and gives each add the sections that override it. */
+function assignCovers(sections: PieceSection[]): void {
+  const sorted = sections.slice().sort((a, b) => a.minU - b.minU);
+  for (let index = 0; index < sorted.length; index++) {
+    const section = sorted[index];
+    const maxU = section.maxU - CLIP_TOLERANCE;
+    const minV = section.minV + CLIP_TOLERANCE;
+    const maxV = section.maxV - CLIP_TOLERANCE;
+    for (
+      let otherIndex = index + 1;
+      otherIndex < sorted.length && sorted[otherIndex].minU < maxU;
+      otherIndex++
+    ) {
+      const other = sorted[otherIndex];
+      if (other.minV >= maxV || other.maxV <= minV || other.body === section.body) continue;
+      const lower = outranks(section.body, other.body) ? other : section;
+      if (lower.body.isAdd) (lower.covers ??= []).push(lower === other ? section : other);
+    }
+  }
+}
+
+function collectSolidFills(bodies: Body[], frame: SliceFrame, fills: SliceFill[]): void {
+  const sections: PieceSection[] = [];
+  for (let index = 0; index < bodies.length; index++)
+    collectSections(bodies[index], bodies[index], frame, sections);
+  assignCovers(sections);
+  for (const section of sections) {
+    const { body, covers } = section;
+    const polygon = body.isAdd && createSectionPolygon(section);
+    if (!polygon) continue;
+    const fragments = covers ? clipFace([polygon], 0, covers.sort(compareByRank), body).polygons : [polygon];
+    for (let index = 0; index < fragments.length; index++) {
+      fills.push({
+        volumeId: body.id,
+        layer: 'solid',
+        points: liftPolygon(fragments[index], frame.toWorld, false),
+      });
+    }
+  }
+}
+
+function collectUncutFills(body: Body, frame: SliceFrame, fills: SliceFill[]): void {
+  for (const { prism, layer } of body.getUncutParts()) {
+    for (const section of collectSections(body, prism, frame, [])) {
+      const polygon = createSectionPolygon(section);
+      if (polygon)
+        fills.push({ volumeId: body.id, layer, points: liftPolygon(polygon, frame.toWorld, false) });
+    }
+  }
+}
+
+/** Treats the plane as one more face of each add that it crosses, so it needs no evaluated surface. */
+export function sliceBodies(index: BodyIndex, plane: Plane, excludeIds?: ReadonlySet<string>): SliceFill[] {
+  const frame = createSliceFrame(plane);
+  const isBoxCrossed = createBoxTest(plane);
+  const [adds, cuts, components, context] = [index.adds, index.cuts, index.components, index.context].map(
+    (tree) => {
+      const bodies = tree.findItems(isBoxCrossed);
+      return excludeIds ? bodies.filter((body) => !excludeIds.has(body.id)) : bodies;
+    },
+  );
+  const fills: SliceFill[] = [];
+  collectSolidFills(adds.concat(cuts), frame, fills);
+  for (const body of components.concat(context)) collectUncutFills(body, frame, fills);
+  return fills;
+}

@@ -1,0 +1,106 @@
+import type { FaceId } from '../../records';
+import type { Box } from '../geometry/box';
+import type { Prism } from '../geometry/prism';
+import type { ConvexPart, Profile, ProfileSide } from '../geometry/profile';
+import { HIDDEN_TAG, OUTLINE_TAG, splitTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
+import { CLIP_TOLERANCE } from '../tolerances';
+
+/** Sides that turn by less than 25° are facets of a curve, such as those of a round column. */
+const SMOOTH_TURN_COSINE = 0.906;
+
+export interface Rectangle {
+  minU: number;
+  minV: number;
+  maxU: number;
+  maxV: number;
+}
+
+/**
+ * The part of one face of a prism that lies in a cell. On a cap, (u, v) are the local x and y. On a side, u runs
+ * along the side and v is the local z.
+ */
+export interface Face extends Rectangle {
+  id: FaceId;
+  /** Null for a cap. */
+  side: ProfileSide | null;
+  /** The local z of a cap. */
+  z: number;
+  /** The local z of the prism's outward normal: 1 on top, -1 on the bottom and 0 on a side. */
+  normalZ: number;
+  polygons: TaggedPolygon[];
+  /** `polygons` use the edge tags below this number. */
+  tagCount: number;
+}
+
+function clipPartToBox(part: ConvexPart, box: Box): TaggedPolygon | null {
+  if (part.minX > box[3] || part.maxX < box[0] || part.minY > box[4] || part.maxY < box[1]) return null;
+  let polygon: TaggedPolygon | null = part.polygon;
+  if (part.minX < box[0]) polygon = splitTaggedPolygon(polygon, -1, 0, box[0], HIDDEN_TAG, null);
+  if (polygon && part.maxX > box[3]) polygon = splitTaggedPolygon(polygon, 1, 0, -box[3], HIDDEN_TAG, null);
+  if (polygon && part.minY < box[1]) polygon = splitTaggedPolygon(polygon, 0, -1, box[1], HIDDEN_TAG, null);
+  if (polygon && part.maxY > box[4]) polygon = splitTaggedPolygon(polygon, 0, 1, -box[4], HIDDEN_TAG, null);
+  return polygon;
+}
+
+function collectCaps({ localBox }: Prism, { parts, tagCount }: Profile, box: Box, faces: Face[]): void {
+  const height = localBox[5];
+  const hasBottom = box[2] <= 0;
+  const hasTop = box[5] >= height;
+  if (!hasBottom && !hasTop) return;
+  const polygons: TaggedPolygon[] = [];
+  for (let index = 0; index < parts.length; index++) {
+    const polygon = clipPartToBox(parts[index], box);
+    if (polygon) polygons.push(polygon);
+  }
+  if (polygons.length === 0) return;
+  const minU = Math.max(box[0], localBox[0]);
+  const minV = Math.max(box[1], localBox[1]);
+  const maxU = Math.min(box[3], localBox[3]);
+  const maxV = Math.min(box[4], localBox[4]);
+  if (hasBottom)
+    faces.push({ id: 'z-', side: null, z: 0, normalZ: -1, minU, minV, maxU, maxV, polygons, tagCount });
+  if (hasTop)
+    faces.push({ id: 'z+', side: null, z: height, normalZ: 1, minU, minV, maxU, maxV, polygons, tagCount });
+}
+
+function createSideFace(side: ProfileSide, height: number, box: Box, hidesFacets: boolean): Face | null {
+  let minU = 0;
+  let maxU = side.length;
+  for (let axis = 0; axis < 2; axis++) {
+    const start = axis === 0 ? side.x : side.y;
+    const direction = axis === 0 ? side.directionX : side.directionY;
+    if (direction === 0) {
+      if (start < box[axis] || start >= box[axis + 3]) return null;
+      continue;
+    }
+    const entry = (box[direction > 0 ? axis : axis + 3] - start) / direction;
+    const exit = (box[direction > 0 ? axis + 3 : axis] - start) / direction;
+    if (entry > minU) minU = entry;
+    if (exit < maxU) maxU = exit;
+  }
+  if (maxU - minU < CLIP_TOLERANCE) return null;
+  const minV = box[2] > 0 ? box[2] : 0;
+  const maxV = box[5] < height ? box[5] : height;
+  const isStartHidden = minU > 0 || (hidesFacets && side.startTurnCosine > SMOOTH_TURN_COSINE);
+  const isEndHidden = maxU < side.length || (hidesFacets && side.endTurnCosine > SMOOTH_TURN_COSINE);
+  // prettier-ignore
+  const polygon = [
+    minU, minV, minV > 0 ? HIDDEN_TAG : OUTLINE_TAG,
+    maxU, minV, isEndHidden ? HIDDEN_TAG : OUTLINE_TAG,
+    maxU, maxV, maxV < height ? HIDDEN_TAG : OUTLINE_TAG,
+    minU, maxV, isStartHidden ? HIDDEN_TAG : OUTLINE_TAG,
+  ];
+  return { id: side.face, side, z: 0, normalZ: 0, minU, minV, maxU, maxV, polygons: [polygon], tagCount: 0 };
+}
+
+/** Returns the faces of `prism` within the local `box`. `hidesFacets` hides the edges between the facets of a curve. */
+export function listFacesInBox(prism: Prism, box: Box, hidesFacets: boolean): Face[] {
+  const profile = prism.getProfile();
+  const faces: Face[] = [];
+  collectCaps(prism, profile, box, faces);
+  for (let index = 0; index < profile.sides.length; index++) {
+    const face = createSideFace(profile.sides[index], prism.localBox[5], box, hidesFacets);
+    if (face) faces.push(face);
+  }
+  return faces;
+}
