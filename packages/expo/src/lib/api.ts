@@ -18,7 +18,7 @@ export async function fetchWithToken(url: string, init: RequestInit = {}): Promi
   if (token !== null) headers.set('Authorization', `Bearer ${token}`);
   const response = await fetch(url, { ...init, headers });
   // A late response to an earlier token must not end a newer sign-in.
-  if (response.status === 401 && token === getToken()) clearCredentials();
+  if (response.status === 401 && token !== null && token === getToken()) clearCredentials();
   return response;
 }
 

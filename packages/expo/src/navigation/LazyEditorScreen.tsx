@@ -15,7 +15,7 @@ export function preloadEditor(): void {
 
 export function LazyEditorScreen(props: ScreenProps<'Editor'>): ReactElement {
   return (
-    <Suspense fallback={<StateMessage kind="loading" title="Opening the scene" className="flex-1" />}>
+    <Suspense fallback={<StateMessage kind="loading" title="Opening the scene…" className="flex-1" />}>
       <EditorScreen key={props.route.params.sceneId} {...props} />
     </Suspense>
   );

@@ -9,10 +9,12 @@ interface AuthState {
   token: string | null;
   /** Stays in memory after sign-out, because unmounting screens still read it. */
   account: Account | null;
+  /** True when the sign-in ended without the user asking for it. */
+  hasExpired: boolean;
 }
 
 export const useAuthStore = create<AuthState>()(
-  persist((): AuthState => ({ token: null, account: null }), {
+  persist((): AuthState => ({ token: null, account: null, hasExpired: false }), {
     name: 'basswood.auth',
     version: 1,
     storage: createJSONStorage(() => secureStorage),
@@ -30,8 +32,8 @@ export function setAccount(account: Account): void {
 }
 
 /** Returns the app to Sign-in. Offline queues are stored separately and are kept. */
-export function clearCredentials(): void {
-  useAuthStore.setState({ token: null });
+export function clearCredentials(reason: 'expired' | 'signedOut' = 'expired'): void {
+  useAuthStore.setState({ token: null, hasExpired: reason === 'expired' });
 }
 
 export function getToken(): string | null {

@@ -19,7 +19,7 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>): ReactEle
       header={
         <IconButton
           icon="arrow-left"
-          label="Back to Scenes"
+          label="Back to scenes"
           className="mb-1 ml-gutter mt-3 lg:mt-gutter"
           onPress={() => navigation.popTo('Tabs')}
         />

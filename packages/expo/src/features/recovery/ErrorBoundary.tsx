@@ -31,7 +31,7 @@ function ErrorScreen(): ReactElement {
       message="This screen could not be shown. Your saved work is safe."
       className="flex-1"
     >
-      {navigation.canGoBack() && <Button label="Back to Scenes" onPress={() => navigation.popTo('Tabs')} />}
+      {navigation.canGoBack() && <Button label="Back to scenes" onPress={() => navigation.popTo('Tabs')} />}
       <Button label="Restart Basswood" variant="primary" onPress={reloadAppAsync} />
     </StateMessage>
   );

@@ -43,7 +43,7 @@ export function RecoveryScreen({ sceneId }: { sceneId: string }): ReactElement {
           onPress={() => setIsCreating(true)}
         />
         <Button label="Open it anyway" size="large" onPress={() => openScene(sceneId)} />
-        <Button label="Go to Scenes" variant="link" onPress={openSceneList} />
+        <Button label="Back to scenes" variant="link" onPress={openSceneList} />
       </View>
       {isCreating && <NewSceneDialog onCreated={openScene} onClose={() => setIsCreating(false)} />}
     </FormScreen>

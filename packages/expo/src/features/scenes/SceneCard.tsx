@@ -54,7 +54,7 @@ export const SceneCard = memo(function SceneCard({ scene, now, onAction }: Scene
         contentClassName="overflow-hidden"
         onPress={openScene}
       >
-        <View className="h-[140px] border-b border-hairline bg-paper lg:h-[200px]">
+        <View className="h-[140px] border-b border-hairline bg-paper lg:h-44">
           {scene.thumbnailPath === null ? (
             <ModelIllustration name="emptySite" className="flex-1" />
           ) : (

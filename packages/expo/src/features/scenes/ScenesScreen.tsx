@@ -36,7 +36,7 @@ export function ScenesScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (scenes?.length === 0) return <EmptyScenes onCreate={startCreating} onJoin={openJoin} />;
     if (scenes) return <SceneBrowser scenes={scenes} contentWidth={contentWidth} />;
-    if (!error) return <StateMessage kind="loading" title="Loading your scenes" className="flex-1" />;
+    if (!error) return <StateMessage kind="loading" title="Loading your scenes…" className="flex-1" />;
     return (
       <StateMessage
         kind="error"

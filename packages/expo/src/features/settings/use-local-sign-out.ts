@@ -6,7 +6,7 @@ import { clearCredentials } from '~/store/auth-store';
 export function useLocalSignOut(): () => Promise<void> {
   const navigation = useRootNavigation();
   return async () => {
-    clearCredentials();
+    clearCredentials('signedOut');
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     await removeStoredSceneList();
   };

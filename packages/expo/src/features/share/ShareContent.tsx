@@ -21,7 +21,7 @@ export function ShareContent({ sceneId }: { sceneId: string }): ReactElement {
     refetch,
   } = useQuery(trpc.members.list.queryOptions({ sceneId }, { refetchInterval: REFETCH_INTERVAL_MS }));
 
-  if (!sharing && errorUpdateCount === 0) return <StateMessage kind="loading" title="Loading people" />;
+  if (!sharing && errorUpdateCount === 0) return <StateMessage kind="loading" title="Loading people…" />;
   if (!sharing) {
     return (
       <StateMessage

@@ -8,6 +8,7 @@ import { TextField } from '~/components/TextField';
 import { api } from '~/lib/api';
 import { useForm } from '~/lib/use-form';
 import { useLayout } from '~/lib/use-layout';
+import { useAuthStore } from '~/store/auth-store';
 import { ProviderButtons } from './ProviderButtons';
 import { StepHeading } from './StepHeading';
 
@@ -17,8 +18,14 @@ interface EmailStepProps {
   onCodeSent: (email: string) => void;
 }
 
+function getGreeting(isInvited: boolean, hasExpired: boolean): string {
+  if (isInvited) return 'Sign in to join the scene you were invited to.';
+  return hasExpired ? 'Sign in again to carry on. Your work is safe.' : 'Study models you build together.';
+}
+
 export function EmailStep({ initialEmail, isInvited, onCodeSent }: EmailStepProps): ReactElement {
   const { isWide, isLandscape } = useLayout();
+  const hasExpired = useAuthStore((state) => state.hasExpired);
   const form = useForm({
     schema: emailFormSchema,
     initialValues: { email: initialEmail },

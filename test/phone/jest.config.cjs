@@ -1,0 +1,48 @@
+const path = require('node:path');
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+/** Name prefixes of the packages that ship Flow, JSX or only ES modules. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@lodev09',
+  'jose',
+  'three',
+  'earcut',
+  'clipper2-ts',
+];
+
+function createProject({ watchPlugins: _watchPlugins, ...preset }) {
+  const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
+  const configFile = path.join(ROOT_DIRECTORY, 'packages/expo/babel.config.js');
+  // Jest cannot run `import()` without an experimental Node flag.
+  const plugins = ['dynamic-import-node'];
+  return {
+    ...preset,
+    rootDir: ROOT_DIRECTORY,
+    roots: ['<rootDir>/test/phone'],
+    testEnvironment: '<rootDir>/test/phone/support/environment.mjs',
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/phone/support/native-modules.cjs'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/reset-device.ts'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^~/(.*)$': '<rootDir>/packages/expo/src/$1' },
+    transform: {
+      ...preset.transform,
+      [SOURCE_PATTERN]: [transformer, { ...babelOptions, configFile, plugins }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
+};
