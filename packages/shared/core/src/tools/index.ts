@@ -1,1 +1,5 @@
+export { createToolController, type ToolController } from './controller';
+export { checkRange, getSizeLabel, listResizableAxes, readAngle, SIZE_RANGE } from './dimensions';
+export * from './feedback';
+export * from './settings';
 export * from './types';

@@ -39,6 +39,9 @@ export interface ToolHost {
   getSolid(): OptionSolid;
   getClipPlane(): Plane | null;
   getGrid(): Grid;
+  alignGrid(origin: Vec3, angle: number): void;
+  /** Returns the length, in metres, that a move handle at `point` needs in order to be easy to grab. */
+  getHandleLength(point: Vec3): number;
   castReferenceRay(ray: Ray): ReferenceHit | null;
   getSelection(): readonly string[];
   setSelection(volumeIds: readonly string[]): void;
@@ -58,6 +61,8 @@ export interface ToolInput {
   handlePointerMove(pointer: ToolPointer): void;
   handlePointerUp(pointer: ToolPointer): void;
   handleTap(pointer: ToolPointer): void;
+  /** The mouse has left the viewport: removes what was shown under it. */
+  handlePointerLeave(): void;
   /** A second finger: rolls back the captured pointer's drag. */
   cancelPointer(): void;
   /** Escape: drops the unfinished gesture. Returns false when there is none. */

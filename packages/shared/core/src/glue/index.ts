@@ -1,0 +1,7 @@
+export * from './contact';
+export * from './follow-host';
+export * from './hierarchy';
+export * from './neighbors';
+export * from './nesting';
+export * from './openings';
+export * from './solid-depth';

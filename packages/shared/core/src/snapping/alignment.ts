@@ -1,0 +1,82 @@
+import { findVolumesNear } from '../glue';
+import type { PlacedVolume } from '../kernel';
+import { dotVectors, measureDistance, measureSignedDistance, type Vec3 } from '../math';
+import { CONTACT_TOLERANCE, listCorners } from '../shapes';
+import { findLowest } from './pick';
+import type { SnapScene } from './types';
+
+/** In pick radii: about a quarter of the screen. */
+const SEARCH_RADIUS = 30;
+/** More sources would leave no position free of an alignment. */
+const MAX_SOURCE_COUNT = 12;
+
+export interface Alignment {
+  /** How far to move along the direction in order to line up with `source`. */
+  offset: number;
+  source: Vec3;
+}
+
+function measureSquaredGap({ bounds: { min, max } }: PlacedVolume, point: Vec3): number {
+  const x = Math.max(min[0] - point[0], point[0] - max[0], 0);
+  const y = Math.max(min[1] - point[1], point[1] - max[1], 0);
+  const z = Math.max(min[2] - point[2], point[2] - max[2], 0);
+  return x * x + y * y + z * z;
+}
+
+/** Returns the visible corners of the volumes nearest to `point`. */
+export function listAlignmentSources(
+  { solid, clip }: SnapScene,
+  point: Vec3,
+  pickRadius: number,
+  excludeIds?: ReadonlySet<string>,
+): Vec3[] {
+  let volumes: PlacedVolume[] = [];
+  // The search widens only until it has enough sources, so its cost does not grow with the scene.
+  for (
+    let radius = SEARCH_RADIUS / 32;
+    radius <= SEARCH_RADIUS && volumes.length < MAX_SOURCE_COUNT;
+    radius *= 2
+  ) {
+    volumes = findVolumesNear(solid, point, radius * pickRadius).filter(
+      ({ volume }) => !excludeIds?.has(volume.id),
+    );
+  }
+  return volumes
+    .sort((a, b) => measureSquaredGap(a, point) - measureSquaredGap(b, point))
+    .slice(0, MAX_SOURCE_COUNT)
+    .flatMap(listCorners)
+    .filter((corner) => !clip || measureSignedDistance(clip, corner) <= CONTACT_TOLERANCE);
+}
+
+/** Finds the smallest move of `point` along `direction`, within `tolerance`, that lines it up with a source. */
+export function findAlignment(
+  sources: readonly Vec3[],
+  point: Vec3,
+  direction: Vec3,
+  tolerance: number,
+): Alignment | null {
+  const coordinate = dotVectors(point, direction);
+  const getOffset = (source: Vec3): number => dotVectors(source, direction) - coordinate;
+  // Among sources in one plane, the nearest gives the shortest guide.
+  const source = findLowest(
+    sources,
+    tolerance,
+    (candidate) => Math.abs(getOffset(candidate)) + 1e-7 * measureDistance(candidate, point),
+  );
+  return source && { offset: getOffset(source), source };
+}
+
+/** As `findAlignment`, for whichever end of a body with these `corners` is nearer to lining up. */
+export function findBodyAlignment(
+  sources: readonly Vec3[],
+  corners: readonly Vec3[],
+  direction: Vec3,
+  tolerance: number,
+): (Alignment & { corner: Vec3 }) | null {
+  const candidates = [1, -1].flatMap((sign) => {
+    const corner = findLowest(corners, Infinity, (point) => sign * dotVectors(point, direction)) as Vec3;
+    const alignment = findAlignment(sources, corner, direction, tolerance);
+    return alignment ? [{ ...alignment, corner }] : [];
+  });
+  return findLowest(candidates, Infinity, ({ offset }) => Math.abs(offset));
+}

@@ -1,0 +1,43 @@
+import { STROKE_COLORS } from '@basswood/config/tokens';
+import type { ComponentType } from '../records';
+
+/** The side of the drawn line on which a wall stands, looking along the line. */
+export type WallAlignment = 'left' | 'center' | 'right';
+
+export interface ToolSettings {
+  isSnapEnabled: boolean;
+  /** Each tap adds to the selection, as Shift does. */
+  isMultiSelect: boolean;
+  /** Move leaves the original where it is. */
+  isCopying: boolean;
+  slabThickness: number;
+  wallThickness: number;
+  wallHeight: number;
+  wallAlignment: WallAlignment;
+  sketchMode: 'freehand' | 'straight' | 'erase';
+  strokeColor: string;
+  strokeWidth: number;
+  componentType: ComponentType;
+  componentQuarterTurns: number;
+  measureMode: 'distance' | 'alignGrid';
+}
+
+/** In screen pixels. */
+export const STROKE_WIDTHS = { Fine: 1.5, Medium: 3, Bold: 6 } as const;
+
+/** A slab and a wall together make one 3 m storey, which is also the rise of a new stair. */
+export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
+  isSnapEnabled: true,
+  isMultiSelect: false,
+  isCopying: false,
+  slabThickness: 0.2,
+  wallThickness: 0.2,
+  wallHeight: 2.8,
+  wallAlignment: 'center',
+  sketchMode: 'freehand',
+  strokeColor: STROKE_COLORS.Black,
+  strokeWidth: STROKE_WIDTHS.Medium,
+  componentType: 'door',
+  componentQuarterTurns: 0,
+  measureMode: 'distance',
+};
