@@ -27,6 +27,11 @@ export function formatSignedNumber(value: number, decimals = 0): string {
   return value > 0 && /[1-9]/.test(text) ? `+${text}` : text;
 }
 
+/** Formats `1 floor` or `1,200 floors`. `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 function formatFeetAndInches(metres: number): string {
   const eighths = Math.round((Math.abs(metres) / METRES_PER_UNIT.in) * 8);
   const feet = Math.floor(eighths / EIGHTHS_PER_FOOT);

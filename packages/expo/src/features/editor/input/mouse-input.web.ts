@@ -56,6 +56,10 @@ export function attachMouseInput(
     if (event.pointerType === 'mouse') primaryPointer.release(createSample(event));
   }
 
+  function handlePointerLeave(event: PointerEvent): void {
+    if (event.pointerType === 'mouse') primaryPointer.leave();
+  }
+
   function handleWheel(event: WheelEvent): void {
     event.preventDefault();
     // Only a trackpad scrolls sideways; a browser reports its pinch as a wheel event with `ctrlKey`.
@@ -76,6 +80,7 @@ export function attachMouseInput(
   element.addEventListener('pointerdown', handlePointerDown, options);
   element.addEventListener('pointermove', handlePointerMove, options);
   element.addEventListener('pointerup', handlePointerUp, options);
+  element.addEventListener('pointerleave', handlePointerLeave, options);
   element.addEventListener('pointercancel', primaryPointer.cancel, options);
   element.addEventListener('wheel', handleWheel, options);
   element.addEventListener('contextmenu', (event) => event.preventDefault(), options);

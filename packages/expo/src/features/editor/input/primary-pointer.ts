@@ -93,5 +93,5 @@ export function createPrimaryPointer(
     activePress = null;
   }
 
-  return { press, move, release, cancel };
+  return { press, move, release, cancel, leave: () => tools.handlePointerLeave() };
 }

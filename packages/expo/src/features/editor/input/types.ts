@@ -13,6 +13,8 @@ export interface PrimaryPointer {
   move(sample: PointerSample): void;
   release(sample: PointerSample): void;
   cancel(): void;
+  /** A hovering mouse has left the viewport. */
+  leave(): void;
 }
 
 /** Deltas are in layout points. */

@@ -1,4 +1,4 @@
-import type { OptionSolid, SolidHit, SolidPatch } from '@basswood/core/kernel';
+import type { OptionSolids, SolidHit } from '@basswood/core/kernel';
 import type { Bounds, Plane, Ray, Vec3 } from '@basswood/core/math';
 import type { Edit, SceneDocument } from '@basswood/core/records';
 import type { ReferenceHit } from '@basswood/core/tools';
@@ -8,14 +8,6 @@ import type { StoreApi } from 'zustand';
 import type { EditorStore, PanelId } from '~/store/editor-store';
 import type { CameraRig } from '~/three/camera/camera-rig';
 import type { LayerContext, ViewportLayer } from '~/three/types';
-
-/** The evaluated solid of each option, with its context, kept in step with the document. */
-export interface OptionSolids {
-  getSolid(optionId: string): OptionSolid;
-  setPreview(optionId: string, patch: SolidPatch | null): void;
-  /** Called after any solid changes, on each step of a drag too. */
-  subscribe(listener: () => void): () => void;
-}
 
 /** The visible imported models and images of an option. */
 export interface ReferenceGeometry {

@@ -1,6 +1,7 @@
 import type { SyncStatus } from '@basswood/sync/client';
 import { useEffect, useState } from 'react';
 import { openSceneClient } from '~/lib/sync/open-scene-client';
+import { showToast } from '~/lib/toast';
 import { createSession } from './create-session';
 import { loadSavedPose } from './saved-pose';
 import type { EditorFeature, EditorSession } from './types';
@@ -19,7 +20,7 @@ function openScene(
   onChange: (scene: OpenScene) => void,
 ): () => void {
   const client = openSceneClient(sceneId, userId);
-  const cleanups: (() => void)[] = [() => client.close()];
+  const cleanups: (() => void)[] = [() => client.close(), client.subscribe('notice', showToast)];
   let scene: OpenScene = { phase: 'loading', session: null };
   let isClosed = false;
 

@@ -1,26 +1,37 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import type { EditorState, PaneRole } from '~/store/editor-store';
+import type { PaneRole } from '~/store/editor-store';
 import { useEditorState } from '../session/hooks';
 import { useEditorLayout } from '../use-editor-layout';
 import { ViewportPane } from './ViewportPane';
 
-function listPaneRoles({ comparison }: EditorState): PaneRole[] {
-  if (!comparison) return ['single'];
-  return comparison.maximizedPane ? [comparison.maximizedPane] : ['before', 'after'];
-}
-
 /** One pane, or Compare's two. Each has its own GL context, because scissoring is unreliable on phones. */
 export function Viewport(): ReactElement {
-  const roles = useEditorState(useShallow(listPaneRoles));
   const { isStacked } = useEditorLayout();
+  const isComparing = useEditorState((state) => state.comparison !== null);
+  const maximizedPane = useEditorState((state) => state.comparison?.maximizedPane ?? null);
+  const roles: PaneRole[] = isComparing ? ['before', 'after'] : ['single'];
+
   return (
     <View className={clsx('absolute inset-0 gap-0.5 bg-ink', !isStacked && 'flex-row')}>
-      {roles.map((role) => (
-        <ViewportPane key={role} role={role} />
-      ))}
+      {roles.map((role) => {
+        // A covered pane stays mounted, so that flipping between the two uploads nothing.
+        const isCovered = maximizedPane !== null && maximizedPane !== role;
+        return (
+          <View
+            key={role}
+            aria-hidden={isCovered}
+            pointerEvents={isCovered ? 'none' : 'auto'}
+            className={clsx(
+              maximizedPane ? 'absolute inset-0' : 'flex-1',
+              isCovered && 'opacity-0 web:invisible',
+            )}
+          >
+            <ViewportPane role={role} />
+          </View>
+        );
+      })}
     </View>
   );
 }
