@@ -1,0 +1,3 @@
+export * from './comparison-pair';
+export * from './option-edits';
+export * from './option-names';

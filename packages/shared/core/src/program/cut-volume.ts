@@ -1,0 +1,115 @@
+import {
+  clipCell,
+  createPlanMask,
+  doBoxesShareSpace,
+  extrudePolygon,
+  partitionPolygons,
+  subtractFromCell,
+  type Cell,
+  type Partition,
+  type PlanMask,
+} from '../convex';
+import {
+  getConvexPieces,
+  type ConvexPiece,
+  type PlacedVolume,
+  type PlaneList,
+  type Polygon,
+} from '../kernel';
+import { toBox } from '../kernel/geometry/box';
+import { CONTACT_TOLERANCE } from '../kernel/tolerances';
+
+/** In metres: how far inside a volume its floor and its roof are sampled. */
+export const SURFACE_DEPTH = 0.001;
+
+/** A face is vertical or horizontal when the other component of its normal is smaller than this. */
+export const ALIGNMENT_TOLERANCE = 1e-9;
+
+/** An add volume with the subtract volumes that remove part of it. Door and window openings are not among them. */
+export interface CutVolume {
+  placed: PlacedVolume;
+  cuts: readonly PlacedVolume[];
+}
+
+export function createCutVolume(placed: PlacedVolume, neighbors: readonly PlacedVolume[]): CutVolume {
+  const nesting = placed.volume.nesting ?? 0;
+  return {
+    placed,
+    cuts: neighbors.filter(({ volume }) => volume.csgOp === 'subtract' && (volume.nesting ?? 0) >= nesting),
+  };
+}
+
+/** `z` must be within the bounds of the piece, which already account for its horizontal faces. */
+function createSectionMask({ planes, bounds }: ConvexPiece, z: number): PlanMask {
+  const sectionPlanes: PlaneList = [];
+  for (let start = 0; start < planes.length; start += 4) {
+    const length = Math.sqrt(planes[start] ** 2 + planes[start + 1] ** 2);
+    if (length < ALIGNMENT_TOLERANCE) continue;
+    sectionPlanes.push(
+      planes[start] / length,
+      planes[start + 1] / length,
+      0,
+      (planes[start + 3] - planes[start + 2] * z) / length,
+    );
+  }
+  return { planes: sectionPlanes, box: toBox(bounds) };
+}
+
+/** Returns the uncut sections of `volumes` at the height `z`. */
+export function listSectionMasks(volumes: readonly PlacedVolume[], z: number): PlanMask[] {
+  const masks: PlanMask[] = [];
+  for (const placed of volumes) {
+    if (z < placed.bounds.min[2] || z >= placed.bounds.max[2]) continue;
+    for (const piece of getConvexPieces(placed)) {
+      if (z >= piece.bounds.min[2] && z < piece.bounds.max[2]) masks.push(createSectionMask(piece, z));
+    }
+  }
+  return masks;
+}
+
+/** Returns the projections of the upward faces of the uncut volume, which may overlap. */
+export function listShadowMasks(placed: PlacedVolume): PlanMask[] {
+  return getConvexPieces(placed).flatMap(({ faces, planes }) =>
+    faces.flatMap(
+      (face, index) => (planes[index * 4 + 2] > ALIGNMENT_TOLERANCE && createPlanMask(face)) || [],
+    ),
+  );
+}
+
+/** Divides `polygons` into what the cut volume covers just under its top, and the rest. */
+export function partitionByRoof(polygons: readonly Polygon[], { placed, cuts }: CutVolume): Partition {
+  const z = placed.bounds.max[2] - SURFACE_DEPTH;
+  const byVolume = partitionPolygons(polygons, listSectionMasks([placed], z));
+  const byCuts = partitionPolygons(byVolume.inside, listSectionMasks(cuts, z));
+  return { inside: byCuts.outside, outside: byVolume.outside.concat(byCuts.inside) };
+}
+
+/** Returns the parts of `column` that the cut volume fills. */
+function listFilledCells(column: Cell, { placed, cuts }: CutVolume): Cell[] {
+  let cells = [column];
+  for (const cut of cuts) {
+    if (!doBoxesShareSpace(column.box, toBox(cut.bounds))) continue;
+    for (const { planes } of getConvexPieces(cut))
+      cells = cells.flatMap((cell) => subtractFromCell(cell, planes));
+  }
+  return (
+    cells
+      .flatMap((cell) => getConvexPieces(placed).flatMap(({ planes }) => clipCell(cell, planes) ?? []))
+      // The kernel treats faces this close as flush, and draws no film between them.
+      .filter(({ box }) => box[5] - box[2] > CONTACT_TOLERANCE)
+  );
+}
+
+/** Divides `polygons` into where the cut volume remains anywhere above `z`, and the rest. */
+export function partitionByCover(polygons: readonly Polygon[], cutVolume: CutVolume, z: number): Partition {
+  const partitions = polygons.map((polygon) => {
+    const masks = listFilledCells(extrudePolygon(polygon, z, cutVolume.placed.bounds.max[2]), cutVolume)
+      .flatMap((cell) => cell.faces)
+      .flatMap((face) => (face.plane[2] > ALIGNMENT_TOLERANCE && createPlanMask(face.polygon)) || []);
+    return partitionPolygons([polygon], masks);
+  });
+  return {
+    inside: partitions.flatMap(({ inside }) => inside),
+    outside: partitions.flatMap(({ outside }) => outside),
+  };
+}

@@ -1,0 +1,2 @@
+export * from './program-csv';
+export * from './write-csv';
