@@ -38,15 +38,19 @@ export const scenes = pgTable(
   (table) => [index().on(table.ownerId)],
 );
 
+const createMemberColumns = () => ({
+  sceneId: text()
+    .notNull()
+    .references(() => scenes.id, { onDelete: 'cascade' }),
+  userId: text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+});
+
 export const memberships = pgTable(
   'memberships',
   {
-    sceneId: text()
-      .notNull()
-      .references(() => scenes.id, { onDelete: 'cascade' }),
-    userId: text()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...createMemberColumns(),
     role: text().$type<Role>().notNull(),
     joinedAt: instant().notNull(),
   },
@@ -61,12 +65,7 @@ export const memberships = pgTable(
 export const removedMembers = pgTable(
   'removed_members',
   {
-    sceneId: text()
-      .notNull()
-      .references(() => scenes.id, { onDelete: 'cascade' }),
-    userId: text()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...createMemberColumns(),
     removedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.sceneId, table.userId] }), index().on(table.userId)],
