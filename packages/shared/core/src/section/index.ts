@@ -1,0 +1,13 @@
+export * from './annotations';
+export * from './fill-groups';
+export * from './levels';
+export { listPlanDoorSwings, sampleDoorSwing } from './openings';
+export type { PlanarPolygon } from './outline';
+export * from './placement';
+export * from './plane-frame';
+export { listRegionRings, measureRegionArea, traceRegions, type Region } from './regions';
+export { cropRegions } from './ring-booleans';
+export * from './rooms';
+export * from './section-display';
+export * from './section-of';
+export * from './visible-edges';

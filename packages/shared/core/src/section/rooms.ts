@@ -1,0 +1,121 @@
+import polylabel from 'polylabel';
+import type { OptionSolid } from '../kernel';
+import { computeBounds, measureSignedArea, type Vec3 } from '../math';
+import type { RoomName } from '../records';
+import { findOpeningIds, findVolumesAtHeight } from './openings';
+import { getSectionFrame } from './placement';
+import { computeExtent } from './plane-frame';
+import {
+  createRegionLookup,
+  listRegionRings,
+  measureRegionArea,
+  nestLoops,
+  traceRegions,
+  type Region,
+} from './regions';
+import { uniteRegions } from './ring-booleans';
+import { isOfFamily, isSolidVolume, isWallLike } from './volume-roles';
+
+/** In m². A smaller void is a duct or a cavity. */
+const MIN_ROOM_AREA = 0.5;
+/** In metres: how far above or below a point its room can extend. */
+const MAX_ROOM_HEIGHT = 30;
+const CONTACT_MARGIN = 0.01;
+
+/** In world X and Y. `holes` are the columns and cores that stand in the room. */
+export interface Room extends Region {
+  /** The clear area in m². */
+  area: number;
+  /** On the section plane, as far from the room's walls as possible. */
+  labelPoint: Vec3;
+  /** The distance from `labelPoint` to the nearest wall. */
+  clearance: number;
+  /** Several once the wall between named rooms is removed. */
+  names: RoomName[];
+}
+
+/** Returns the voids that walls and columns enclose at `height`, with every opening closed. */
+function findEnclosedVoids(solid: OptionSolid, height: number): Region[] {
+  const frame = getSectionFrame({ axis: 'z', offset: height });
+  const fills = solid.slice(frame, { excludeIds: findOpeningIds(solid, height) });
+  const walls = traceRegions(
+    fills.filter(({ layer }) => layer === 'solid'),
+    frame,
+  );
+  const columns = fills
+    .filter(
+      (fill) =>
+        fill.layer === 'component' && isOfFamily(solid.getPlacedVolume(fill.volumeId)!.volume, 'column'),
+    )
+    .flatMap((fill) => traceRegions([fill], frame));
+  const structure = columns.length > 0 ? uniteRegions([...walls, ...columns]) : walls;
+  return nestLoops(structure.flatMap(listRegionRings).map((ring) => [...ring].reverse()));
+}
+
+/** True when a floor or a roof lies between `point` and `height`. Furniture and stairs do not count. */
+function isBlockedVertically(solid: OptionSolid, point: Vec3, height: number): boolean {
+  const rise = height - point[2];
+  const crossed = solid.findVolumesInBounds(computeBounds([point, [point[0], point[1], height]])!);
+  if (rise === 0 || !crossed.some(({ volume }) => isSolidVolume(volume))) return false;
+  const ignored = crossed.filter(({ volume }) => volume.kind === 'component' || volume.kind === 'context');
+  const hit = solid.castRay(
+    { origin: point, direction: [0, 0, Math.sign(rise)] },
+    { excludeIds: new Set(ignored.map(({ volume }) => volume.id)) },
+  );
+  return hit !== null && hit.distance <= Math.abs(rise);
+}
+
+/** A void in a mass that is open to the sky is a shaft or a courtyard. Walls make a room before it has a roof. */
+function hasWallOrRoof(solid: OptionSolid, { outer, labelPoint }: Room): boolean {
+  const neighbors = findVolumesAtHeight(solid, labelPoint[2], computeExtent(outer, CONTACT_MARGIN));
+  return (
+    neighbors.some(({ volume }) => isWallLike(volume)) ||
+    isBlockedVertically(solid, labelPoint, labelPoint[2] + MAX_ROOM_HEIGHT)
+  );
+}
+
+function createRoom(region: Region, height: number): Room {
+  const pole = polylabel(listRegionRings(region), Math.sqrt(measureSignedArea(region.outer)) / 20);
+  return {
+    ...region,
+    area: measureRegionArea(region),
+    labelPoint: [pole[0], pole[1], height],
+    clearance: pole.distance,
+    names: [],
+  };
+}
+
+/** Returns the rooms of the plan at `height`, largest first. */
+export function findRooms(solid: OptionSolid, height: number, roomNames: readonly RoomName[] = []): Room[] {
+  const rooms = findEnclosedVoids(solid, height)
+    .filter((region) => measureRegionArea(region) >= MIN_ROOM_AREA)
+    .map((region) => createRoom(region, height))
+    .filter((room) => hasWallOrRoof(solid, room))
+    .sort((a, b) => b.area - a.area);
+
+  const listEnclosingRooms = createRegionLookup(rooms);
+  for (const roomName of roomNames) {
+    const [x, y, z] = roomName.point;
+    if (Math.abs(z - height) > MAX_ROOM_HEIGHT) continue;
+    const [room] = listEnclosingRooms([x, y]);
+    if (room && !isBlockedVertically(solid, roomName.point, height)) room.names.push(roomName);
+  }
+  return rooms;
+}
+
+/** Returns null for a room with no name. */
+export function getRoomName({ names }: Room): string | null {
+  return [...new Set(names.map(({ name }) => name))].join(' + ') || null;
+}
+
+/** Returns `roomNames` with one entry for `room`. `newId` is used when the room has none yet. */
+export function renameRoom(
+  roomNames: readonly RoomName[],
+  room: Room,
+  name: string,
+  newId: string,
+): RoomName[] {
+  const replacedIds = room.names.map(({ id }) => id);
+  const entry = { id: replacedIds[0] ?? newId, name, point: room.labelPoint };
+  return [...roomNames.filter(({ id }) => !replacedIds.includes(id)), entry];
+}

@@ -1,0 +1,65 @@
+import { evaluateOption } from '@basswood/core/kernel';
+import {
+  getOffsetRange,
+  getSectionFrame,
+  measureRegionArea,
+  sectionOf,
+  traceRegions,
+} from '@basswood/core/section';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { BUILDINGS, createHeap, createRandom } from '../../support/buildings';
+import { createManifoldSolid, readAndDelete } from '../../support/manifold';
+import { rotateIntoFrame } from '../../support/manifold-slice';
+
+const ORIENTATIONS = [
+  { axis: 'x' },
+  { axis: 'y', flipped: true },
+  { axis: 'z' },
+  { axis: 'x', turn: 17 },
+] as const;
+const PLANES_PER_ORIENTATION = 8;
+
+function sliceBothWays(volumes) {
+  const random = createRandom(6);
+  const solid = evaluateOption(volumes);
+  return readAndDelete(createManifoldSolid(volumes), (manifold) =>
+    ORIENTATIONS.flatMap((orientation) =>
+      readAndDelete(rotateIntoFrame(manifold, getSectionFrame({ ...orientation, offset: 0 })), (rotated) => {
+        const { min, max } = getOffsetRange(orientation, solid.getBounds());
+        return Array.from({ length: PLANES_PER_ORIENTATION }, () => {
+          const placement = { ...orientation, offset: random.range(min, max) };
+          const cut = sectionOf(solid, placement);
+          const expectedArea = readAndDelete(rotated.slice(cut.frame.offset), (slice) => slice.area());
+          return { label: JSON.stringify(placement), cut, expectedArea };
+        });
+      }),
+    ),
+  );
+}
+
+describe.each(Object.entries({ ...BUILDINGS, heap: createHeap }))(
+  'random planes through the %s',
+  (_name, createBuilding) => {
+    let samples;
+    beforeAll(() => {
+      samples = sliceBothWays(createBuilding(6).volumes);
+    });
+
+    it('have the area of the Manifold slice', () => {
+      for (const { label, cut, expectedArea } of samples) {
+        expect(Math.abs(cut.area - expectedArea), label).toBeLessThan(1e-6 * Math.max(1, expectedArea));
+      }
+    });
+
+    it('have nested loops that enclose the filled area', () => {
+      for (const { label, cut } of samples) {
+        const loopArea = traceRegions(cut.fills, cut.frame).reduce(
+          (sum, region) => sum + measureRegionArea(region),
+          0,
+        );
+        // Welding closes the hairline gaps of float32 input, which adds their area.
+        expect(Math.abs(loopArea - cut.area), label).toBeLessThan(1e-3 * Math.max(1, cut.area));
+      }
+    });
+  },
+);
