@@ -1,0 +1,4 @@
+export { createDrawing, type Drawing, type DrawingSource } from './drawing';
+export { writeDxf } from './dxf';
+export { DRAWING_SCALES, layOutSheet, suggestScale, type DrawingScale } from './sheet';
+export { writeSvg } from './svg';
