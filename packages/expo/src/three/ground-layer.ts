@@ -38,7 +38,7 @@ const FRAGMENT_SHADER = /* glsl */ `
       getLineCoverage(dot(fromOrigin, vec2(-gridAxis.y, gridAxis.x)))
     );
     float fade = 1.0 - smoothstep(0.25, 1.0, distance(vWorldPosition.xy, fadeCenter) / fadeRadius);
-    gl_FragColor = vec4(mix(groundColor, lineColor, 0.45 * coverage * fade) * getLightFactor(), 1.0);
+    gl_FragColor = vec4(mix(groundColor, lineColor, 0.32 * coverage * fade) * getLightFactor(), 1.0);
   }
 `;
 

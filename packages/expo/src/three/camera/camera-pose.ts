@@ -3,10 +3,11 @@ import {
   clampValue,
   crossVectors,
   getBoundsCenter,
-  getBoundsRadius,
   interpolatePoints,
+  listBoundsCorners,
   offsetPoint,
   scaleVector,
+  subtractVectors,
   toRadians,
   type Bounds,
   type Vec3,
@@ -44,7 +45,7 @@ const WALK_FIELD_OF_VIEW = toRadians(62);
 const MIN_DISTANCE = 0.5;
 const MAX_DISTANCE = 3 * LIMITS.maxDistanceFromOrigin;
 const MIN_FIT_RADIUS = 2;
-const FIT_MARGIN = 1.15;
+const FIT_MARGIN = 1.25;
 const ORBIT_RADIANS_PER_POINT = 0.007;
 const LOOK_RADIANS_PER_POINT = 0.0035;
 
@@ -112,10 +113,21 @@ export function zoomPose(pose: CameraPose, pivot: Vec3, factor: number): CameraP
   return { ...pose, distance, target: interpolatePoints(pivot, pose.target, distance / pose.distance) };
 }
 
+/** Moves the camera along its present direction until every corner of `bounds` is in view. */
 export function fitPose(pose: CameraPose, bounds: Bounds): CameraPose {
-  const radius = Math.max(MIN_FIT_RADIUS, getBoundsRadius(bounds));
-  const distance = (FIT_MARGIN * radius) / Math.sin(OVERVIEW_FIELD_OF_VIEW / 2);
-  return { ...pose, target: getBoundsCenter(bounds), distance };
+  const target = getBoundsCenter(bounds);
+  const { right, up, forward } = getCameraAxes(pose);
+  const cornerDistances = listBoundsCorners(bounds).map((corner) => {
+    const offset = subtractVectors(corner, target);
+    const extent = Math.max(
+      Math.abs(dotVectors(offset, right)),
+      Math.abs(dotVectors(offset, up)),
+      MIN_FIT_RADIUS,
+    );
+    const depthOffset = pose.isOrthographic ? 0 : dotVectors(offset, forward);
+    return (FIT_MARGIN * extent) / Math.tan(OVERVIEW_FIELD_OF_VIEW / 2) - depthOffset;
+  });
+  return { ...pose, target, distance: Math.max(...cornerDistances) };
 }
 
 export function interpolatePoses(start: CameraPose, end: CameraPose, fraction: number): CameraPose {
