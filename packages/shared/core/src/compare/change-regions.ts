@@ -1,4 +1,4 @@
-import { clipCell, measureCellVolume, sumPolygonAreas, type Cell } from '../convex';
+import { clipCell, measureCellVolume, sumPolygonAreas, type Cell, type PlanarSurface } from '../convex';
 import { subtractFromPolygon, type PlaneList, type Polygon } from '../kernel';
 import { padBox } from '../kernel/geometry/box';
 import { BoxTree } from '../kernel/geometry/box-tree';
@@ -14,19 +14,13 @@ const MIN_THICKNESS = 0.001;
 /** Planes whose four numbers agree to this many parts of a unit are the same plane. */
 const PLANE_KEY_SCALE = 1e4;
 
-/** Coplanar convex polygons that face along the normal of `plane`. */
-export interface RegionSurface {
-  plane: Plane;
-  polygons: Polygon[];
-}
-
 /** A connected part of the added or the removed solid. */
 export interface ChangeRegion {
   kind: 'added' | 'removed';
   /** In m³. */
   volume: number;
   cells: Cell[];
-  surfaces: RegionSurface[];
+  surfaces: PlanarSurface[];
 }
 
 function areOppositePlanes(a: PlaneList, b: PlaneList): boolean {
@@ -42,7 +36,7 @@ function subtractNeighbor(polygons: Polygon[], plane: PlaneList, neighbor: Cell)
   return sumPolygonAreas(polygons) - sumPolygonAreas(rest) > ADJACENCY_TOLERANCE ? rest : null;
 }
 
-function addSurface(surfaces: Map<string, RegionSurface>, plane: PlaneList, polygons: Polygon[]): void {
+function addSurface(surfaces: Map<string, PlanarSurface>, plane: PlaneList, polygons: Polygon[]): void {
   // The odd offset keeps typed coordinates away from a rounding boundary.
   const key = plane.map((value) => Math.floor(value * PLANE_KEY_SCALE + Math.SQRT1_2)).join();
   const surface = surfaces.get(key) ?? {
@@ -56,7 +50,7 @@ function addSurface(surfaces: Map<string, RegionSurface>, plane: PlaneList, poly
 /** Collects the cells that are joined to `seed` face to face, and the faces that no two of them share. */
 function* growRegion(kind: ChangeRegion['kind'], seed: Cell, tree: BoxTree<Cell>): Task<ChangeRegion> {
   const cells = new Set([seed]);
-  const surfaces = new Map<string, RegionSurface>();
+  const surfaces = new Map<string, PlanarSurface>();
   for (const cell of cells) {
     const neighbors = tree
       .findOverlapping(padBox(cell.box, ADJACENCY_TOLERANCE))

@@ -1,6 +1,6 @@
 import { measurePolygonArea, splitPolygon, type PlaneList, type Polygon } from '../kernel';
 import { createEmptyBox, expandBox, type Box } from '../kernel/geometry/box';
-import { crossVectors, type Vec3 } from '../math';
+import { crossVectors, type Plane, type Vec3 } from '../math';
 import { listEdgePlanes, movePolygonToHeight, reversePolygon } from './plan-polygons';
 
 /** In metres. A plane that would take a thinner sliver from a cell does not split it. */
@@ -8,7 +8,13 @@ const SPLIT_TOLERANCE = 1e-7;
 /** In metres. Slightly more than the distance within which `splitPolygon` puts a corner on a plane. */
 const CAP_TOLERANCE = 1.1e-9;
 
-export interface CellFace {
+/** Disjoint convex polygons in `plane`, counter-clockwise about its normal. */
+export interface PlanarSurface {
+  plane: Plane;
+  polygons: Polygon[];
+}
+
+interface CellFace {
   /** Counter-clockwise from outside. */
   polygon: Polygon;
   /** One outward plane. */

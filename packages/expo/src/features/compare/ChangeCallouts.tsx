@@ -1,0 +1,111 @@
+import { COLORS, SIZES } from '@basswood/config/tokens';
+import { findRegionAnchor, type ChangeRegion } from '@basswood/core/compare';
+import type { Vec3 } from '@basswood/core/math';
+import { clsx } from 'clsx';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { shallow } from 'zustand/vanilla/shallow';
+import { Text } from '~/components/Text';
+import { useEditorState, useUnits } from '~/features/editor/session/hooks';
+import { useEditorLayout } from '~/features/editor/use-editor-layout';
+import { usePane } from '~/features/editor/viewport/use-pane';
+import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
+import type { ScreenPoint } from '~/three/camera/view-projection';
+import { placeCallouts } from './callout-layout';
+import { formatVolumeDifference } from './figure-text';
+import { useComparisonState } from './hooks';
+
+const MAX_CALLOUT_COUNTS = { wide: 6, phone: 3 };
+const DOT_RADIUS = 3.5;
+
+interface Callout {
+  region: ChangeRegion;
+  anchor: Vec3;
+}
+
+function CalloutLabel({ region, anchor, offset }: Callout & { offset: ScreenPoint }): ReactElement {
+  const isAdded = region.kind === 'added';
+  const text = formatVolumeDifference(isAdded ? region.volume : -region.volume, useUnits());
+  const [centerX, centerY] = [Math.abs(offset.x), Math.abs(offset.y)];
+  return (
+    <>
+      <WorldAnchor point={anchor}>
+        <View pointerEvents="none">
+          <Svg aria-hidden width={2 * centerX} height={2 * centerY}>
+            <Line
+              x1={centerX}
+              y1={centerY}
+              x2={centerX + offset.x}
+              y2={centerY + offset.y}
+              stroke={COLORS.ink}
+              strokeWidth={1.5}
+            />
+            <Circle
+              cx={centerX}
+              cy={centerY}
+              r={DOT_RADIUS}
+              fill={COLORS.card}
+              stroke={COLORS.ink}
+              strokeWidth={1.5}
+            />
+          </Svg>
+        </View>
+      </WorldAnchor>
+      <WorldAnchor point={anchor} offset={offset}>
+        <View
+          pointerEvents="none"
+          className={clsx(
+            'rounded-full border px-2.5 py-0.5',
+            isAdded ? 'border-card bg-gain' : 'border-dashed border-void bg-card',
+          )}
+        >
+          <Text variant="label" weight="heavy" tone={isAdded ? 'inverse' : 'ink'} numberOfLines={1}>
+            {text}
+          </Text>
+        </View>
+      </WorldAnchor>
+    </>
+  );
+}
+
+/** Labels the largest regions of added and removed solid. It re-renders only when a label changes side. */
+export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactElement {
+  const pane = usePane();
+  const maxCount = MAX_CALLOUT_COUNTS[useEditorLayout().isWide ? 'wide' : 'phone'];
+  const regions = useComparisonState((state) => state.change?.regions);
+  const clipPlane = useEditorState((state) => state.clipPlane);
+  const [offsets, setOffsets] = useState<(ScreenPoint | null)[]>([]);
+
+  const callouts = useMemo(() => {
+    const visibleCallouts: Callout[] = [];
+    for (const region of regions ?? []) {
+      if (visibleCallouts.length === maxCount) break;
+      const anchor = findRegionAnchor(region, clipPlane);
+      if (anchor) visibleCallouts.push({ region, anchor });
+    }
+    return visibleCallouts;
+  }, [regions, clipPlane, maxCount]);
+
+  useEffect(() => {
+    function updateOffsets(): void {
+      const { width, height, projectPoint } = pane.getView();
+      const anchors = callouts.map(({ anchor }) => projectPoint(anchor));
+      const next = placeCallouts(anchors, { width, height, top: controlsTop + SIZES.touchTarget });
+      setOffsets((current) =>
+        next.every((offset, index) => shallow(offset, current[index])) ? current : next,
+      );
+    }
+    updateOffsets();
+    return pane.subscribe(updateOffsets);
+  }, [pane, callouts, controlsTop]);
+
+  return (
+    <>
+      {callouts.map(
+        (callout, index) =>
+          offsets[index] && <CalloutLabel key={index} {...callout} offset={offsets[index]} />,
+      )}
+    </>
+  );
+}

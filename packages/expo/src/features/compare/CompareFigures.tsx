@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '~/components/IconButton';
+import { Pill } from '~/components/Pill';
+import { useEditorState } from '~/features/editor/session/hooks';
+import { SunComparison } from '~/features/sun/SunComparison';
+import { useLayout } from '~/lib/use-layout';
+import { AreaHeadline, SolidChangeBadges, SolidChangeLines } from './ChangeSummary';
+import { FigureTabs } from './FigureTabs';
+
+/** Parts of a phone's height. */
+const TABS_HEIGHT_RATIO = 0.3;
+const SUN_HEIGHT_RATIO = 0.2;
+
+function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
+  return (
+    <View className="h-[292px]">
+      <View pointerEvents="none" className="absolute inset-x-0 -top-12 items-center">
+        <Pill label="Cameras linked" icon="link-variant" fill="card" />
+      </View>
+      {isSunHours ? (
+        <ScrollView contentContainerClassName="px-10 pb-2 pt-4">
+          <SunComparison />
+        </ScrollView>
+      ) : (
+        <View className="flex-1 flex-row gap-9 pl-10 pr-gutter pt-3">
+          <View className="w-[300px] gap-6 pt-3">
+            <AreaHeadline />
+            <SolidChangeLines />
+          </View>
+          <FigureTabs />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PhoneFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
+  const { width, height } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isSunHours) {
+    return (
+      <ScrollView
+        style={{ height: Math.round(Math.max(width, height) * SUN_HEIGHT_RATIO) }}
+        contentContainerClassName="px-gutter py-3.5"
+      >
+        <SunComparison />
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <View className="flex-row items-center gap-2 py-2.5 pl-gutter pr-2">
+        <View className="flex-1">
+          <AreaHeadline />
+        </View>
+        <SolidChangeBadges />
+        <IconButton
+          icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+          label={isExpanded ? 'Hide figures' : 'Show all figures'}
+          variant="flat"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
+      {isExpanded && (
+        <View className="border-t border-hairline" style={{ height: Math.round(height * TABS_HEIGHT_RATIO) }}>
+          <FigureTabs />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function CompareFigures(): ReactElement {
+  const Figures = useLayout().isWide ? WideFigures : PhoneFigures;
+  const isSunHours = useEditorState((state) => state.comparison?.mode === 'sunHours');
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="region"
+      aria-label="Compare figures"
+      className="rounded-t-sheet border border-b-0 border-hairline bg-card"
+      style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <Figures isSunHours={isSunHours} />
+    </View>
+  );
+}
