@@ -65,3 +65,8 @@ const FINE_GRID_STEPS: Record<Units, number> = { m: 0.1, ft: 3 * METRES_PER_UNIT
 export function refineGrid(scene: SnapScene): SnapScene {
   return { ...scene, grid: { ...scene.grid, step: Math.min(scene.grid.step, FINE_GRID_STEPS[scene.units]) } };
 }
+
+/** True when the pointer has caught on nothing in the model. */
+export function isFreeSnap({ kind }: Snap): boolean {
+  return kind === 'grid' || kind === 'face' || kind === 'none';
+}

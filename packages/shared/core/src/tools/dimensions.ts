@@ -34,9 +34,13 @@ export function isUsableSize(size: number): boolean {
   return Math.abs(size) >= SIZE_RANGE.min - LIMIT_TOLERANCE;
 }
 
+export function formatAngle(degrees: number): string {
+  return `${formatNumber(degrees, 1).replace(/\.0$/, '')}°`;
+}
+
 export function formatDimension(kind: Dimension['kind'], value: number, units: Units): string {
   if (kind === 'length') return formatLength(value, units);
-  return kind === 'count' ? `×${value}` : `${formatNumber(value, 1).replace(/\.0$/, '')}°`;
+  return kind === 'count' ? `×${value}` : formatAngle(value);
 }
 
 export function checkRange(

@@ -56,13 +56,11 @@ function awaitHeight(context: ToolContext, fields: BoxFields, footprint: Footpri
     floorHeight: isLevel ? DEFAULT_FLOOR_HEIGHT : undefined,
     throughDistances: exits,
     defaultDistance,
-    actions: exits
-      .slice(0, 1)
-      .map((exit) => ({
-        id: 'through',
-        label: 'Right through',
-        onRun: () => context.commit(createDraft(exit)),
-      })),
+    actions: exits.slice(0, 1).map((exit) => ({
+      id: 'through',
+      label: 'Right through',
+      onRun: () => context.commit(createDraft(exit)),
+    })),
     createDraft,
     adaptDimension: deferSide,
   };

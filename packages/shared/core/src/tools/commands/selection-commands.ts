@@ -19,7 +19,7 @@ import type { StateMachine } from '../state-machine';
 /** In metres, between an original and its duplicate. */
 const DUPLICATE_GAPS = { component: 0.3, other: 1 };
 
-export type VolumeAttributes = Partial<Pick<Volume, 'name' | 'color' | 'locked' | 'floorHeight'>>;
+type VolumeAttributes = Partial<Pick<Volume, 'name' | 'color' | 'locked' | 'floorHeight'>>;
 
 export interface SelectionCommands {
   selectAll(): void;
@@ -29,7 +29,7 @@ export interface SelectionCommands {
   copySelection(): void;
   /** Pastes in place, or beside what is already there. */
   pasteClipboard(): void;
-  updateSelection(attributes: VolumeAttributes): void;
+  updateVolumes(volumeIds: readonly string[], attributes: VolumeAttributes): void;
 }
 
 /** Returns an offset that clears the groups: across a wall, or else along the side of their face with more room. */
@@ -120,9 +120,9 @@ export function createSelectionCommands({ context, transition }: StateMachine): 
       if (host.getSelection().length > 0) clipboard = listGroups(host.getSolid(), host.getSelection());
     },
     pasteClipboard,
-    updateSelection(fields) {
+    updateVolumes(volumeIds, fields) {
       host.submitEdits(
-        host.getSelection().map((id): Edit => ({ op: 'update', entity: 'volume', id, fields })),
+        volumeIds.map((id): Edit => ({ op: 'update', entity: 'volume', id, fields })),
         'Edit',
       );
     },

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import { IconButton } from '~/components/IconButton';
+import { Pill } from '~/components/Pill';
+import { RaisedFrame } from '~/components/RaisedFrame';
+import { Text } from '~/components/Text';
+import { getDrawerStore } from '~/features/components/drawer-store';
+import { useCanEdit, useEditorState, useSession } from '~/features/editor/session/hooks';
+import { useLayout } from '~/lib/use-layout';
+import { getValueEntryStore } from './dimensions/value-entry-store';
+import { DockButton } from './dock/DockButton';
+import { PrecisionMenu, SnapSwitch } from './dock/PrecisionMenu';
+import { SelectionBar } from './dock/SelectionBar';
+import { ToolActions } from './dock/ToolActions';
+import { ToolButtons } from './dock/ToolButtons';
+import { ToolOptions } from './dock/ToolOptions';
+import { useHint } from './dock/use-hint';
+import { useToolFeedback } from './hooks';
+import { TOOLS } from './tool-catalog';
+
+function ComponentsButton(): ReactElement {
+  const drawerStore = getDrawerStore(useSession());
+  const isPlacing = useEditorState((state) => state.tool === 'component');
+  const canEdit = useCanEdit();
+  const Trigger = useLayout().isWide ? DockButton : IconButton;
+  const { label, icon } = TOOLS.component;
+  return (
+    <Trigger
+      label={label}
+      icon={icon}
+      isActive={isPlacing}
+      isDisabled={!canEdit}
+      onPress={() => drawerStore.setState({ isOpen: true })}
+    />
+  );
+}
+
+function WideHint(): ReactElement {
+  return (
+    <View pointerEvents="none" aria-live="polite">
+      <Pill label={useHint()} fill="card" className="px-3.5 py-1.5" />
+    </View>
+  );
+}
+
+function WideDock(): ReactElement {
+  const hasTool = useEditorState((state) => state.tool !== null);
+  return (
+    <View pointerEvents="box-none" className="gap-2.5">
+      <ToolOptions />
+      <View pointerEvents="box-none" className="h-touch flex-row items-center gap-2">
+        <View pointerEvents="box-none" className="flex-1 flex-row">
+          {hasTool && <SnapSwitch />}
+        </View>
+        <WideHint />
+        <View pointerEvents="box-none" className="flex-1 flex-row justify-end gap-2 web:min-w-fit">
+          <ToolActions />
+        </View>
+      </View>
+      <RaisedFrame
+        role="toolbar"
+        aria-label="Tools"
+        className="flex-row items-center gap-0.5 self-center rounded-3xl p-1.5"
+      >
+        <ToolButtons />
+        <View className="mx-1.5 h-10 w-px bg-hairline" />
+        <ComponentsButton />
+        <PrecisionMenu />
+      </RaisedFrame>
+    </View>
+  );
+}
+
+function PhoneHint(): ReactElement {
+  const toolId = useEditorState((state) => state.tool);
+  const hint = useHint();
+  return (
+    <Text variant="label" tone="muted" aria-live="polite" numberOfLines={2} className="px-1 text-center">
+      {toolId && (
+        <Text variant="label" weight="heavy">
+          {TOOLS[toolId].label}
+        </Text>
+      )}
+      {toolId ? ` · ${hint}` : hint}
+    </Text>
+  );
+}
+
+/** One row of a fixed height, so that nothing moves under the finger when a gesture starts. */
+function PhoneActionRow(): ReactElement {
+  const hasTool = useEditorState((state) => state.tool !== null);
+  const isBusy = useToolFeedback((feedback) => feedback.isBusy);
+  return (
+    <View pointerEvents="box-none" className="h-touch flex-row justify-end gap-2 pr-0.5">
+      {!isBusy && <SelectionBar />}
+      <ToolActions />
+      {hasTool ? <SnapSwitch /> : <PrecisionMenu />}
+      {!isBusy && <ComponentsButton />}
+    </View>
+  );
+}
+
+function PhoneDock(): ReactElement {
+  const isTypingDimension = useStore(getValueEntryStore(useSession()), (entry) => entry !== null);
+  return (
+    <KeyboardStickyView pointerEvents="box-none" enabled={!isTypingDimension}>
+      <View pointerEvents="box-none" className="gap-2.5">
+        <ToolOptions />
+        <PhoneActionRow />
+        <RaisedFrame className="gap-1 rounded-3xl px-1 pb-1.5 pt-2">
+          <PhoneHint />
+          <View role="toolbar" aria-label="Tools" className="flex-row">
+            <ToolButtons />
+          </View>
+        </RaisedFrame>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+export function ToolDock(): ReactElement {
+  return useLayout().isWide ? <WideDock /> : <PhoneDock />;
+}

@@ -1,0 +1,29 @@
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { useCanEdit, useDocument, useEditorState, useSession } from '~/features/editor/session/hooks';
+import { useToolFeedback } from '../hooks';
+
+function hasMouse(): boolean {
+  return Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
+}
+
+/** Returns the line that says what to do next. */
+export function useHint(): string {
+  const tapHint = useStore(useSession().tapHandler, (handler) => handler?.hint);
+  const toolHint = useToolFeedback(({ hint }) => hint);
+  const hasTool = useEditorState((state) => state.tool !== null);
+  const isWalking = useEditorState((state) => state.isWalking);
+  const isEmpty = useDocument(({ volumes, strokes }) => volumes.size + strokes.size === 0);
+  const canEdit = useCanEdit();
+
+  function chooseHint(): string {
+    if (hasTool) return toolHint;
+    if (isWalking)
+      return `Drag to look. Tap where to go, or use ${hasMouse() ? 'W, A, S and D' : 'the stick'}.`;
+    if (!canEdit) return 'View only. Look around, measure and compare.';
+    return isEmpty ? 'Pick Box, then drag on the ground to start.' : toolHint;
+  }
+
+  const hint = tapHint ?? chooseHint();
+  return hasMouse() ? hint.replace(/\bTap\b/g, 'Click').replace(/\btap\b/g, 'click') : hint;
+}
