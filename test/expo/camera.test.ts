@@ -1,9 +1,8 @@
+import { createViewProjection, DEFAULT_POSE, fitPose, getGridStep, zoomPose } from '@basswood/core/camera';
 import { listBoundsCorners, offsetPoint } from '@basswood/core/math';
 import { Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_POSE, fitPose, getGridStep, zoomPose } from '~/three/camera/camera-pose';
 import { createCameraUpdater } from '~/three/camera/render-camera';
-import { createViewProjection } from '~/three/camera/view-projection';
 
 const SIZE = { width: 390, height: 844 };
 const SHEET_INSETS = { top: 56, right: 0, bottom: 422 };

@@ -1,7 +1,6 @@
+import { createViewProjection, NO_INSETS, type CameraPose } from '@basswood/core/camera';
 import type { Vec3 } from '@basswood/core/math';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { CameraPose } from '../../../packages/expo/src/three/camera/camera-pose';
-import { createViewProjection, NO_INSETS } from '../../../packages/expo/src/three/camera/view-projection';
 import type { TestUser } from '../../support/server';
 import { readPixels, type Rgb } from './pixels';
 import { createPointer, dragPointer, type PagePoint, type Pointer } from './pointer';

@@ -1,5 +1,5 @@
+import type { ViewSize } from '@basswood/core/camera';
 import { Plane, Scene, Vector2, type WebGLRenderer } from 'three';
-import type { ViewSize } from './camera/view-projection';
 import { createRenderer } from './create-renderer';
 import { createGroundLayer } from './ground-layer';
 import { createLightLayer } from './light-layer';

@@ -1,9 +1,9 @@
+import type { CameraPose } from '@basswood/core/camera';
 import type { DisplayChunk, OptionSolid } from '@basswood/core/kernel';
 import type { Bounds } from '@basswood/core/math';
 import type { SceneDocument } from '@basswood/core/records';
 import type { Camera, Object3D, Plane } from 'three';
 import type { EditorState, PaneRole } from '~/store/editor-store';
-import type { CameraPose } from './camera/camera-pose';
 
 /** What one pane shows, apart from how it is viewed. */
 export interface FrameContent {

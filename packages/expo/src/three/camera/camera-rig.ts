@@ -1,7 +1,12 @@
+import {
+  fitPose,
+  interpolatePoses,
+  NO_INSETS,
+  type CameraPose,
+  type ViewInsets,
+} from '@basswood/core/camera';
 import type { Bounds } from '@basswood/core/math';
 import { createStore } from 'zustand/vanilla';
-import { fitPose, interpolatePoses, type CameraPose } from './camera-pose';
-import { NO_INSETS, type ViewInsets } from './view-projection';
 
 const ANIMATION_DURATION_MS = 320;
 

@@ -1,7 +1,6 @@
+import { getCameraAxes, getEyePosition, type ViewProjection } from '@basswood/core/camera';
 import { listBoundsCorners, toDegrees, type Bounds } from '@basswood/core/math';
 import { OrthographicCamera, PerspectiveCamera, Vector3, type Camera } from 'three';
-import { getCameraAxes, getEyePosition } from './camera-pose';
-import type { ViewProjection } from './view-projection';
 
 const MIN_NEAR_DISTANCE = 0.1;
 const NEAR_DISTANCE_RATIO = 0.06;

@@ -2,7 +2,7 @@ import { COLORS } from '@basswood/config/tokens';
 import type { DisplayChunk, OptionSolid } from '@basswood/core/kernel';
 import { dotVectors, type Vec3 } from '@basswood/core/math';
 import { getFinishColor, type ProgramType, type SceneDocument } from '@basswood/core/records';
-import UPNG from '@pdf-lib/upng';
+import UPNG from 'upng-js';
 import { fitAxonometric, VIEW_DIRECTION, type Axonometric } from './axonometric';
 import { createRaster, drawLine, fillTriangle, parseRgb, type Raster } from './raster';
 

@@ -1,11 +1,11 @@
 import { COLORS, FONT_FAMILIES, SIZES } from '@basswood/config/tokens';
+import { dragOrbitPose } from '@basswood/core/camera';
 import { toDegrees } from '@basswood/core/math';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { dragOrbitPose } from '~/three/camera/camera-pose';
 import { useDocument, useSession } from '../session/hooks';
 
 /** Points north. Dragging it orbits, which one finger cannot otherwise do while a tool draws. */

@@ -1,10 +1,10 @@
+import { DEFAULT_POSE } from '@basswood/core/camera';
 import { mergeBounds } from '@basswood/core/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '~/components/IconButton';
 import { RaisedFrame } from '~/components/RaisedFrame';
 import { getPaneOptionId } from '~/store/editor-store';
-import { DEFAULT_POSE } from '~/three/camera/camera-pose';
 import { useCanEdit, useEditorState, useSession, useSyncStatus } from '../session/hooks';
 import type { EditorSession } from '../session/types';
 

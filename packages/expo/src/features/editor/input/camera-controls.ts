@@ -1,5 +1,3 @@
-import { dotVectors, intersectRayPlane, type Vec3 } from '@basswood/core/math';
-import { getPaneOptionId } from '~/store/editor-store';
 import {
   dragOrbitPose,
   getCameraAxes,
@@ -8,8 +6,10 @@ import {
   panPose,
   zoomPose,
   type CameraPose,
-} from '~/three/camera/camera-pose';
-import type { ScreenPoint } from '~/three/camera/view-projection';
+  type ScreenPoint,
+} from '@basswood/core/camera';
+import { dotVectors, intersectRayPlane, type Vec3 } from '@basswood/core/math';
+import { getPaneOptionId } from '~/store/editor-store';
 import type { EditorSession } from '../session/types';
 import type { PaneController } from '../viewport/pane-controller';
 import type { CameraControls } from './types';

@@ -1,8 +1,8 @@
+import type { ViewProjection } from '@basswood/core/camera';
 import { point3Schema } from '@basswood/core/records';
 import type { ToolPointer } from '@basswood/core/tools';
 import { getToolController } from '~/features/tools/tool-controller';
 import { getPaneOptionId } from '~/store/editor-store';
-import type { ViewProjection } from '~/three/camera/view-projection';
 import type { EditorSession, PickResult } from '../session/types';
 import type { PaneController } from '../viewport/pane-controller';
 import { getWalkController } from '../walk/walk-controller';

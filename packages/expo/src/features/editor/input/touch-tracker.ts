@@ -1,4 +1,4 @@
-import type { ScreenPoint } from '~/three/camera/view-projection';
+import type { ScreenPoint } from '@basswood/core/camera';
 import type { CameraControls, PointerSample, PrimaryPointer } from './types';
 
 export interface TouchPoint extends ScreenPoint {

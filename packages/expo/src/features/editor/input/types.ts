@@ -1,4 +1,4 @@
-import type { ScreenPoint } from '~/three/camera/view-projection';
+import type { ScreenPoint } from '@basswood/core/camera';
 
 export interface PointerSample extends ScreenPoint {
   isTouch: boolean;

@@ -1,8 +1,8 @@
 import { SIZES } from '@basswood/config/tokens';
+import { NO_INSETS } from '@basswood/core/camera';
 import { createElement, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { NO_INSETS } from '~/three/camera/view-projection';
 import { EDITOR_FEATURES } from '../editor-features';
 import { useEditorState, useSession } from '../session/hooks';
 import { useEditorLayout } from '../use-editor-layout';

@@ -1,3 +1,4 @@
+import { DEFAULT_POSE, fitPose, type CameraPose } from '@basswood/core/camera';
 import { createSolidCache } from '@basswood/core/kernel';
 import { GROUND_PLANE, intersectRayPlane, type Ray } from '@basswood/core/math';
 import { canEditScene, type Edit, type SceneDocument } from '@basswood/core/records';
@@ -5,7 +6,6 @@ import type { SceneClient, SubmitOptions } from '@basswood/sync/client';
 import { createStore } from 'zustand';
 import { showToast } from '~/lib/toast';
 import { createEditorStore } from '~/store/editor-store';
-import { DEFAULT_POSE, fitPose, type CameraPose } from '~/three/camera/camera-pose';
 import { createCameraRig } from '~/three/camera/camera-rig';
 import { reconcileState } from './reconcile-state';
 import type { EditorSession, PickResult, TapHandler } from './types';

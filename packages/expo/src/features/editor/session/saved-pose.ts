@@ -1,6 +1,6 @@
+import { isFirstPerson, type CameraPose } from '@basswood/core/camera';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { isFirstPerson, type CameraPose } from '~/three/camera/camera-pose';
 import type { EditorSession } from './types';
 
 const SAVE_DELAY_MS = 150;

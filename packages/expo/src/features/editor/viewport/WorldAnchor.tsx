@@ -1,8 +1,8 @@
+import type { ScreenPoint, ViewSize } from '@basswood/core/camera';
 import { clampValue, type Vec3 } from '@basswood/core/math';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import type { ScreenPoint, ViewSize } from '~/three/camera/view-projection';
 import { usePane } from './use-pane';
 
 const OFFSCREEN_POINT: ScreenPoint = { x: -10_000, y: -10_000 };

@@ -1,9 +1,9 @@
+import type { ScreenPoint } from '@basswood/core/camera';
 import type { Ray, Vec3 } from '@basswood/core/math';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import type { ScreenPoint } from '~/three/camera/view-projection';
 import { usePane } from './use-pane';
 import { WorldAnchor } from './WorldAnchor';
 

@@ -1,9 +1,9 @@
+import { createViewProjection, type ViewProjection, type ViewSize } from '@basswood/core/camera';
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { PixelRatio } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { getPaneOptionId, type PaneRole } from '~/store/editor-store';
 import { createCameraUpdater } from '~/three/camera/render-camera';
-import { createViewProjection, type ViewProjection, type ViewSize } from '~/three/camera/view-projection';
 import { createStage, type Stage } from '~/three/stage';
 import { getFrameContent } from '../session/frame-content';
 import { createFrameThrottle } from '../session/frame-throttle';

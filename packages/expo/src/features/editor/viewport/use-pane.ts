@@ -1,7 +1,7 @@
+import type { ScreenPoint, ViewProjection } from '@basswood/core/camera';
 import type { Ray, Vec3 } from '@basswood/core/math';
 import { createContext, use, useMemo } from 'react';
 import { getPaneOptionId, type PaneRole } from '~/store/editor-store';
-import type { ScreenPoint, ViewProjection } from '~/three/camera/view-projection';
 import { useEditorState } from '../session/hooks';
 import type { PaneController } from './pane-controller';
 

@@ -1,4 +1,11 @@
 import {
+  DEFAULT_POSE,
+  getCameraAxes,
+  getEyePosition,
+  isFirstPerson,
+  type CameraPose,
+} from '@basswood/core/camera';
+import {
   measureLength,
   normalizeVector,
   offsetPoint,
@@ -8,13 +15,6 @@ import {
 } from '@basswood/core/math';
 import { EYE_HEIGHT, findWalkStart, moveWalker } from '@basswood/core/walk';
 import { getPaneOptionId } from '~/store/editor-store';
-import {
-  DEFAULT_POSE,
-  getCameraAxes,
-  getEyePosition,
-  isFirstPerson,
-  type CameraPose,
-} from '~/three/camera/camera-pose';
 import { createFrameThrottle } from '../session/frame-throttle';
 import { defineSessionValue } from '../session/session-value';
 import type { EditorSession } from '../session/types';

@@ -1,12 +1,5 @@
-import {
-  dotVectors,
-  normalizeVector,
-  offsetPoint,
-  subtractVectors,
-  type Ray,
-  type Vec3,
-} from '@basswood/core/math';
-import { LIMITS } from '@basswood/core/records';
+import { dotVectors, normalizeVector, offsetPoint, subtractVectors, type Ray, type Vec3 } from '../math';
+import { LIMITS } from '../records';
 import { getCameraAxes, getEyePosition, getFieldOfView, type CameraPose } from './camera-pose';
 
 /** In layout points from the pane's top left corner. */

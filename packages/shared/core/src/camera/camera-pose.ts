@@ -11,9 +11,9 @@ import {
   toRadians,
   type Bounds,
   type Vec3,
-} from '@basswood/core/math';
-import { LIMITS, type Units } from '@basswood/core/records';
-import { METRES_PER_UNIT } from '@basswood/core/units';
+} from '../math';
+import { LIMITS, type Units } from '../records';
+import { METRES_PER_UNIT } from '../units';
 
 export interface CameraPose {
   target: Vec3;

@@ -1,0 +1,2 @@
+export * from './camera-pose';
+export * from './view-projection';
