@@ -1,3 +1,4 @@
+import { createViewProjection, DEFAULT_POSE, NO_INSETS } from '@basswood/core/camera';
 import { evaluateOption } from '@basswood/core/kernel';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import type { EditorSession } from '~/features/editor/session/types';
@@ -7,9 +8,7 @@ import { snapPlaneOffset } from '~/features/section/offset-snapping';
 import { movePlane, setAxis, setOffset, setStraightOn } from '~/features/section/section-actions';
 import { getActiveSetting } from '~/features/section/section-store';
 import { createEditorStore } from '~/store/editor-store';
-import { DEFAULT_POSE } from '~/three/camera/camera-pose';
 import { createCameraRig } from '~/three/camera/camera-rig';
-import { createViewProjection, NO_INSETS } from '~/three/camera/view-projection';
 import { createBlock } from '../core/section/fixtures';
 
 const SAVED_SECTION = { axis: 'x', offset: 3, enabled: true, flipped: false, turn: 0 };

@@ -1,7 +1,7 @@
 import { MAP_CREDIT } from '@basswood/core/site';
 import { createDrawing } from '@basswood/formats/drawing';
 import { describe, expect, it } from 'vitest';
-import { createBlock } from '../../core/section/fixtures';
+import { createBlock, createDoor, createRoomWalls } from '../../core/section/fixtures';
 import { createTestVolume } from '../../support/buildings';
 import { createSource, drawVolumes } from './fixtures';
 
@@ -30,6 +30,20 @@ describe('createDrawing', () => {
   it('draws an elevation from a plane in front of the model', () => {
     const { cutLayers, edges } = drawVolumes([createBlock()], { placement: { axis: 'x', offset: 12 } });
     expect([cutLayers.length, edges.length]).toEqual([0, 4]);
+  });
+
+  it('draws a door on a plan as its swing alone', () => {
+    const { cutLayers, edges, doorSwings } = drawVolumes([...createRoomWalls(), createDoor()]);
+    expect([...cutLayers, ...edges].map(({ layer }) => layer)).not.toContain('component');
+    expect(doorSwings).toHaveLength(1);
+  });
+
+  it('draws the steps above the cut as overhead lines', () => {
+    const stair = createTestVolume({ componentType: 'stair', size: [1, 4, 3] });
+    const ys = drawVolumes([stair])
+      .overheadLines.flat()
+      .map(([, y]) => y);
+    expect([Math.min(...ys), Math.max(...ys)]).toEqual([1.75, 4]);
   });
 
   it('refuses an empty option', () => {

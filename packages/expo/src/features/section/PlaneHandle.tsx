@@ -1,3 +1,4 @@
+import type { ViewProjection } from '@basswood/core/camera';
 import { clampValue, interpolatePoints, type Ray, type Vec3 } from '@basswood/core/math';
 import { formatOffset, getOffsetDirection, getOffsetRange } from '@basswood/core/section';
 import { findClosestApproach } from '@basswood/core/shapes';
@@ -10,7 +11,6 @@ import { useSession, useUnits } from '~/features/editor/session/hooks';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
 import { WorldHandle } from '~/features/editor/viewport/WorldHandle';
-import type { ViewProjection } from '~/three/camera/view-projection';
 import { listBorderCorners } from '~/three/section/plane-layer';
 import { useModelBounds, usePlaneDrag, useSectionState } from './hooks';
 import { saveSection } from './section-actions';

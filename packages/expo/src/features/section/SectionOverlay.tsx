@@ -1,8 +1,8 @@
+import { getCameraAxes, getEyePosition, isFirstPerson, type CameraPose } from '@basswood/core/camera';
 import { dotVectors, measureSignedDistance, type Plane } from '@basswood/core/math';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useEditorState, useSession } from '~/features/editor/session/hooks';
 import { usePane } from '~/features/editor/viewport/use-pane';
-import { getCameraAxes, getEyePosition, isFirstPerson, type CameraPose } from '~/three/camera/camera-pose';
 import { DrawingCaption } from './DrawingCaption';
 import { useSectionState } from './hooks';
 import { LevelLabels } from './LevelLabels';

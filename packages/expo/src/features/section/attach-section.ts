@@ -1,4 +1,4 @@
-import { getClipPlane } from '@basswood/core/section';
+import { getClipPlane, isFloorPlan } from '@basswood/core/section';
 import type { EditorSession } from '~/features/editor/session/types';
 import type { EditorState } from '~/store/editor-store';
 import { createPlanSetting, setStraightOn, showSection } from './section-actions';
@@ -22,7 +22,7 @@ export function attachSection(session: EditorSession): () => void {
 
   function enterPlanView(): void {
     const { ownSetting } = sectionStore.getState();
-    const isPlanAlready = ownSetting.enabled && ownSetting.axis === 'z' && !ownSetting.flipped;
+    const isPlanAlready = ownSetting.enabled && isFloorPlan(ownSetting);
     sectionStore.setState({
       planSetting: isPlanAlready ? ownSetting : createPlanSetting(session),
       isStraightOn: true,

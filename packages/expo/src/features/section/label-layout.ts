@@ -1,5 +1,5 @@
+import type { ScreenPoint, ViewProjection, ViewSize } from '@basswood/core/camera';
 import type { Vec3 } from '@basswood/core/math';
-import type { ScreenPoint, ViewProjection, ViewSize } from '~/three/camera/view-projection';
 
 /** Each label is a native view, so their number is bounded. */
 const MAX_LABEL_COUNT = 40;

@@ -1,3 +1,4 @@
+import { getCameraAxes } from '@basswood/core/camera';
 import { dotVectors } from '@basswood/core/math';
 import { canEditScene, sectionSchema, type Result } from '@basswood/core/records';
 import {
@@ -9,7 +10,6 @@ import {
   type Room,
 } from '@basswood/core/section';
 import type { EditorSession } from '~/features/editor/session/types';
-import { getCameraAxes } from '~/three/camera/camera-pose';
 import { getModelBounds } from './model-bounds';
 import { roundOffset } from './offset-snapping';
 import { getSectionStore, selectSetting, type SectionSetting } from './section-store';

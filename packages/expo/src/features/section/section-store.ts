@@ -1,9 +1,9 @@
+import type { ViewSize } from '@basswood/core/camera';
 import type { Section } from '@basswood/core/records';
 import { PLAN_CUT_HEIGHT, type Room } from '@basswood/core/section';
 import { createStore } from 'zustand/vanilla';
 import { defineSessionValue } from '~/features/editor/session/session-value';
 import type { EditorSession } from '~/features/editor/session/types';
-import type { ViewSize } from '~/three/camera/view-projection';
 
 export type SectionSetting = Omit<Section, 'sceneId'>;
 

@@ -1,15 +1,15 @@
 import { SIZES } from '@basswood/config/tokens';
-import { getBoundsCenter } from '@basswood/core/math';
-import { getSectionFrame, projectBounds } from '@basswood/core/section';
-import type { EditorSession } from '~/features/editor/session/types';
 import {
+  createViewProjection,
   DEFAULT_POSE,
   fitPose,
   getCameraAxes,
   isFirstPerson,
   type CameraPose,
-} from '~/three/camera/camera-pose';
-import { createViewProjection } from '~/three/camera/view-projection';
+} from '@basswood/core/camera';
+import { getBoundsCenter } from '@basswood/core/math';
+import { getSectionFrame, projectBounds } from '@basswood/core/section';
+import type { EditorSession } from '~/features/editor/session/types';
 import { getModelBounds } from './model-bounds';
 import { getSectionStore, selectSetting, type SectionSetting, type SectionState } from './section-store';
 

@@ -1,5 +1,4 @@
-import { isPointInRing } from '@basswood/core/math';
-import { alignToFace, type Room } from '@basswood/core/section';
+import { alignToFace, isPointInRegion, type Room } from '@basswood/core/section';
 import { useCanEdit, useEditorState, useSession, useTapHandler } from '~/features/editor/session/hooks';
 import type { EditorSession, PickResult } from '~/features/editor/session/types';
 import { getToolController } from '~/features/tools/tool-controller';
@@ -20,9 +19,7 @@ function findTappedRoom(session: EditorSession, { optionId, point, solidHit }: P
   if (!point || !isFloor) return undefined;
   const [x, y] = point;
   const rooms = getMeasurementStore(session).getState().byOptionId.get(optionId)?.rooms;
-  return rooms?.find(
-    ({ outer, holes }) => isPointInRing([x, y], outer) && !holes.some((hole) => isPointInRing([x, y], hole)),
-  );
+  return rooms?.find((room) => isPointInRegion([x, y], room));
 }
 
 /** While the Section panel is open, a tap aligns the plane to a wall or names a room. */

@@ -1,6 +1,8 @@
 import { COLORS } from '@basswood/config/tokens';
 import {
   buildSectionDisplay,
+  isFloorPlan,
+  listOverheadStairLines,
   listPlanDoorSwings,
   sampleDoorSwing,
   SECTION_LAYERS,
@@ -68,11 +70,16 @@ function createFillObjects(layer: SectionLayer, layerIndex: number): FillObjects
   return { object, setDisplay };
 }
 
-/** Draws the fills and outlines of the cut, and on a plan the door swings. */
+/** Draws the fills and outlines of the cut, and on a plan the door swings and the upper part of stairs. */
 export function createCutLayer(getPlacement: () => SectionPlacement | null): ViewportLayer {
   const fillObjects = SECTION_LAYERS.map(createFillObjects);
   const doorSwings = createWideLines({ color: COLORS.muted, width: 1 });
-  const object = new Group().add(doorSwings.object, ...fillObjects.map((fills) => fills.object));
+  const overheadLines = createWideLines({ color: COLORS.muted, width: 1, dashLength: 4 });
+  const object = new Group().add(
+    doorSwings.object,
+    overheadLines.object,
+    ...fillObjects.map((fills) => fills.object),
+  );
   let previousInputs: unknown[] = [];
 
   function update(frame: Frame): void {
@@ -91,8 +98,9 @@ export function createCutLayer(getPlacement: () => SectionPlacement | null): Vie
     for (const [index, layer] of SECTION_LAYERS.entries()) {
       fillObjects[index].setDisplay(displays.find((display) => display.layer === layer));
     }
-    const swings =
-      placement.axis === 'z' && !placement.flipped ? listPlanDoorSwings(solid, placement.offset) : [];
+    const swings = isFloorPlan(placement) ? listPlanDoorSwings(solid, placement.offset) : [];
+    const stairLines = isFloorPlan(placement) ? listOverheadStairLines(solid, placement.offset) : [];
+    overheadLines.setSegments(stairLines.flat(2));
     doorSwings.setSegments(swings.flatMap((swing) => listPolylineSegments(sampleDoorSwing(swing))));
   }
 

@@ -11,12 +11,11 @@ import {
 import { Group } from 'three';
 import { shallow } from 'zustand/vanilla/shallow';
 import { disposeObject } from '../dispose-object';
+import { createPointMarks } from '../point-marks';
 import type { Frame, ViewportLayer } from '../types';
 import { createWideLines, listPolylineSegments } from '../wide-lines';
 
 const MARGIN_RATIO = 0.1;
-/** A wide line has square caps, so a segment this short, as a fraction of a side, draws a square. */
-const CORNER_MARK_FRACTION = 5e-4;
 
 export interface PlaneGuides {
   placement: SectionPlacement;
@@ -38,8 +37,8 @@ export function listBorderCorners(placement: SectionPlacement, bounds: Bounds): 
 /** Draws the amber border of the plane, or the level lines of a straight-on section. */
 export function createPlaneLayer(getGuides: (optionId: string) => PlaneGuides | null): ViewportLayer {
   const border = createWideLines({ color: COLORS.amber, width: 2 });
-  const cornerCasings = createWideLines({ color: COLORS.ink, width: 8, renderOrder: 2 });
-  const cornerMarks = createWideLines({ color: COLORS.card, width: 5.5, renderOrder: 3 });
+  const cornerCasings = createPointMarks({ color: COLORS.ink, diameter: 10, isSquare: true, renderOrder: 2 });
+  const cornerMarks = createPointMarks({ color: COLORS.card, diameter: 7, isSquare: true, renderOrder: 3 });
   const levelLines = createWideLines({
     color: COLORS.muted,
     width: 1,
@@ -59,13 +58,9 @@ export function createPlaneLayer(getGuides: (optionId: string) => PlaneGuides | 
     const corners = listBorderCorners(guides.placement, guides.bounds);
     const [left, right] = corners;
     const visibleCorners = guides.levels ? [] : corners;
-    const marks = visibleCorners.flatMap((corner, index) => [
-      ...corner,
-      ...interpolatePoints(corner, corners[(index + 1) % corners.length], CORNER_MARK_FRACTION),
-    ]);
     border.setSegments(listPolylineSegments(visibleCorners, true));
-    cornerCasings.setSegments(marks);
-    cornerMarks.setSegments(marks);
+    cornerCasings.setPoints(visibleCorners);
+    cornerMarks.setPoints(visibleCorners);
     const levels = guides.placement.axis === 'z' ? [] : (guides.levels ?? []);
     levelLines.setSegments(levels.flatMap((level) => [left[0], left[1], level, right[0], right[1], level]));
   }

@@ -9,7 +9,7 @@ import {
 import type { OptionSolid, PlacedVolume, Polygon } from '../kernel';
 import { toBox, type Box } from '../kernel/geometry/box';
 import type { Ring } from '../math';
-import { isSolidVolume } from '../section/volume-roles';
+import { isSolidVolume } from '../records';
 import {
   createCutVolume,
   listShadowMasks,

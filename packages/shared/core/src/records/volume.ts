@@ -51,6 +51,11 @@ export function getLineageId(volume: Volume): string {
   return volume.lineageId ?? volume.id;
 }
 
+/** True for an add volume that merges into the solid. */
+export function isSolidVolume({ csgOp, kind }: Volume): boolean {
+  return csgOp === 'add' && kind !== 'component' && kind !== 'context';
+}
+
 /** Doors and windows cut an opening of their own dimensions. */
 export function hasOpening(volume: Volume): boolean {
   return volume.componentType === 'door' || volume.componentType === 'window';

@@ -1,11 +1,12 @@
 export * from './annotations';
 export * from './fill-groups';
 export * from './levels';
-export { listPlanDoorSwings, sampleDoorSwing } from './openings';
+export { findVolumesAtHeight } from './openings';
 export type { PlanarPolygon } from './outline';
 export * from './placement';
+export * from './plan-symbols';
 export * from './plane-frame';
-export { listRegionRings, measureRegionArea, traceRegions, type Region } from './regions';
+export { isPointInRegion, listRegionRings, measureRegionArea, traceRegions, type Region } from './regions';
 export { cropRegions } from './ring-booleans';
 export * from './rooms';
 export * from './section-display';

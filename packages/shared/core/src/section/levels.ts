@@ -1,8 +1,9 @@
 import type { OptionSolid, PlacedVolume } from '../kernel';
 import { getAxis, getBoundsCenter } from '../math';
 import { listFloorLevels } from '../program';
+import { isSolidVolume } from '../records';
 import { PLAN_CUT_HEIGHT } from './placement';
-import { isSlabLike, isSolidVolume, isWallLike } from './volume-roles';
+import { isSlabLike, isWallLike } from './volume-roles';
 
 /** In m². Anything smaller is furniture or a step. */
 const MIN_FLOOR_AREA = 4;

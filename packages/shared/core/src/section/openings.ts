@@ -1,14 +1,12 @@
-import { listDoorSwings, type DoorSwing } from '../components';
 import type { OptionSolid, PlacedVolume } from '../kernel';
-import { getAxis, offsetPoint, subtractVectors, transformPoint, type Vec3 } from '../math';
-import { hasOpening, LIMITS } from '../records';
+import { getAxis } from '../math';
+import { hasOpening, isSolidVolume, LIMITS } from '../records';
 import type { Extent } from './plane-frame';
-import { isSolidVolume, isWallLike } from './volume-roles';
+import { isWallLike } from './volume-roles';
 
 /** In metres. A cut this narrow passes through a wall; a wider one could be a corridor. */
 const MAX_OPENING_DEPTH = 0.8;
 const MIN_LINTEL_HEIGHT = 0.01;
-const SWING_SEGMENT_COUNT = 12;
 
 const WORLD_RADIUS = LIMITS.maxDistanceFromOrigin + 2 * LIMITS.maxDimension;
 const WORLD_EXTENT: Extent = { min: [-WORLD_RADIUS, -WORLD_RADIUS], max: [WORLD_RADIUS, WORLD_RADIUS] };
@@ -48,26 +46,4 @@ export function findOpeningIds(solid: OptionSolid, height: number): Set<string> 
       (placed.volume.csgOp === 'subtract' && isOpeningCut(solid, placed, height)),
   );
   return new Set(openings.map(({ volume }) => volume.id));
-}
-
-/** Returns, in world coordinates, the swings of the doors that the plane at `height` passes through. */
-export function listPlanDoorSwings(solid: OptionSolid, height: number): DoorSwing[] {
-  return findVolumesAtHeight(solid, height).flatMap(({ volume, world }) =>
-    listDoorSwings(volume).map(({ hinge, closedEnd, openEnd }) => ({
-      hinge: transformPoint(world, hinge),
-      closedEnd: transformPoint(world, closedEnd),
-      openEnd: transformPoint(world, openEnd),
-    })),
-  );
-}
-
-/** Returns a polyline along the open leaf and then around its arc. */
-export function sampleDoorSwing({ hinge, closedEnd, openEnd }: DoorSwing): Vec3[] {
-  const toOpenEnd = subtractVectors(openEnd, hinge);
-  const toClosedEnd = subtractVectors(closedEnd, hinge);
-  const arc = Array.from({ length: SWING_SEGMENT_COUNT + 1 }, (_, index) => {
-    const angle = (index / SWING_SEGMENT_COUNT) * (Math.PI / 2);
-    return offsetPoint(offsetPoint(hinge, toOpenEnd, Math.cos(angle)), toClosedEnd, Math.sin(angle));
-  });
-  return [hinge, ...arc];
 }

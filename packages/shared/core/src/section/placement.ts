@@ -26,6 +26,11 @@ const MAX_WALL_NORMAL_Z = 0.9;
 
 export type SectionPlacement = Pick<Section, 'axis' | 'offset'> & Partial<Pick<Section, 'flipped' | 'turn'>>;
 
+/** True for a Z section that is seen from above. */
+export function isFloorPlan({ axis, flipped }: SectionPlacement): boolean {
+  return axis === 'z' && !flipped;
+}
+
 /** Returns the unit vector along which `offset` increases. */
 export function getOffsetDirection({ axis, turn = 0 }: Pick<SectionPlacement, 'axis' | 'turn'>): Vec3 {
   if (axis === 'z') return [0, 0, 1];

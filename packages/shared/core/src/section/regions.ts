@@ -18,6 +18,10 @@ export function measureRegionArea(region: Region): number {
   return listRegionRings(region).reduce((sum, ring) => sum + measureSignedArea(ring), 0);
 }
 
+export function isPointInRegion(point: Vec2, { outer, holes }: Region): boolean {
+  return isPointInRing(point, outer) && !holes.some((hole) => isPointInRing(point, hole));
+}
+
 /** Returns a function that lists the regions whose outer ring encloses a point, innermost first. */
 export function createRegionLookup<Item extends Region>(regions: readonly Item[]): (point: Vec2) => Item[] {
   if (regions.length === 0) return () => [];

@@ -1,12 +1,14 @@
 import polylabel from 'polylabel';
 import type { OptionSolid } from '../kernel';
-import { computeBounds, measureSignedArea, type Vec3 } from '../math';
-import type { RoomName } from '../records';
+import { computeBounds, findClosestRingPoint, measureSignedArea, type Vec2, type Vec3 } from '../math';
+import { isSolidVolume, type RoomName } from '../records';
+import { listRings, placeRing } from '../shapes';
 import { findOpeningIds, findVolumesAtHeight } from './openings';
-import { getSectionFrame } from './placement';
+import { getSectionFrame, PLAN_CUT_HEIGHT } from './placement';
 import { computeExtent } from './plane-frame';
 import {
   createRegionLookup,
+  isPointInRegion,
   listRegionRings,
   measureRegionArea,
   nestLoops,
@@ -14,19 +16,20 @@ import {
   type Region,
 } from './regions';
 import { uniteRegions } from './ring-booleans';
-import { isOfFamily, isSolidVolume, isWallLike } from './volume-roles';
+import { isOfFamily, isWallLike } from './volume-roles';
 
 /** In m². A smaller void is a duct or a cavity. */
 const MIN_ROOM_AREA = 0.5;
 /** In metres: how far above or below a point its room can extend. */
 const MAX_ROOM_HEIGHT = 30;
 const CONTACT_MARGIN = 0.01;
+const MIN_LABEL_CLEARANCE = 0.6;
 
 /** In world X and Y. `holes` are the columns and cores that stand in the room. */
 export interface Room extends Region {
   /** The clear area in m². */
   area: number;
-  /** On the section plane, as far from the room's walls as possible. */
+  /** On the section plane, clear of walls and furniture. */
   labelPoint: Vec3;
   /** The distance from `labelPoint` to the nearest wall. */
   clearance: number;
@@ -74,13 +77,30 @@ function hasWallOrRoof(solid: OptionSolid, { outer, labelPoint }: Room): boolean
   );
 }
 
-function createRoom(region: Region, height: number): Room {
-  const pole = polylabel(listRegionRings(region), Math.sqrt(measureSignedArea(region.outer)) / 20);
+/** Returns the center of the largest circle of free floor, or of the whole room if furniture crowds it. */
+function findLabelPosition(solid: OptionSolid, region: Region, height: number): Vec2 {
+  const { min, max } = computeExtent(region.outer);
+  const footprints = solid
+    .findVolumesInBounds({ min: [...min, height - PLAN_CUT_HEIGHT], max: [...max, height] })
+    .filter(({ volume }) => isOfFamily(volume, 'furniture') || isOfFamily(volume, 'stair'))
+    .map(({ volume, world }) => placeRing(world, listRings(volume)[0], 0).map(([x, y]): Vec2 => [x, y]));
+  const rings = listRegionRings(region);
+  const precision = Math.sqrt(measureSignedArea(region.outer)) / 20;
+  const freePole = polylabel([...rings, ...footprints], precision);
+  const isUsable =
+    freePole.distance >= MIN_LABEL_CLEARANCE && isPointInRegion([freePole[0], freePole[1]], region);
+  const [x, y] = isUsable ? freePole : polylabel(rings, precision);
+  return [x, y];
+}
+
+function createRoom(solid: OptionSolid, region: Region, height: number): Room {
+  const [x, y] = findLabelPosition(solid, region, height);
+  const [wallX, wallY] = findClosestRingPoint([x, y], region.outer);
   return {
     ...region,
     area: measureRegionArea(region),
-    labelPoint: [pole[0], pole[1], height],
-    clearance: pole.distance,
+    labelPoint: [x, y, height],
+    clearance: Math.hypot(wallX - x, wallY - y),
     names: [],
   };
 }
@@ -89,7 +109,7 @@ function createRoom(region: Region, height: number): Room {
 export function findRooms(solid: OptionSolid, height: number, roomNames: readonly RoomName[] = []): Room[] {
   const rooms = findEnclosedVoids(solid, height)
     .filter((region) => measureRegionArea(region) >= MIN_ROOM_AREA)
-    .map((region) => createRoom(region, height))
+    .map((region) => createRoom(solid, region, height))
     .filter((room) => hasWallOrRoof(solid, room))
     .sort((a, b) => b.area - a.area);
 

@@ -1,12 +1,7 @@
-import { getComponentFamily, type ComponentFamily, type Volume } from '../records';
+import { getComponentFamily, isSolidVolume, type ComponentFamily, type Volume } from '../records';
 
 /** In metres. A box this thin serves as a wall, column or slab, whichever tool drew it. */
 const MAX_ELEMENT_THICKNESS = 0.4;
-
-/** True for an add volume that merges into the solid. */
-export function isSolidVolume({ csgOp, kind }: Volume): boolean {
-  return csgOp === 'add' && kind !== 'component' && kind !== 'context';
-}
 
 function isThinElement(volume: Volume, thickness: number): boolean {
   return isSolidVolume(volume) && volume.programType === null && thickness <= MAX_ELEMENT_THICKNESS;

@@ -1,20 +1,17 @@
-import type { OptionSolid } from '@basswood/core/kernel';
-import type { Bounds, Vec2 } from '@basswood/core/math';
-import {
-  getVolumeColor,
-  type Option,
-  type Result,
-  type SceneSettings,
-  type Units,
-} from '@basswood/core/records';
+import type { OptionSolid, PlacedVolume } from '@basswood/core/kernel';
+import type { Bounds, Vec2, Vec3 } from '@basswood/core/math';
+import { getVolumeColor, type Result } from '@basswood/core/records';
 import {
   computeExtent,
   cropRegions,
   describeSection,
   findRooms,
+  findVolumesAtHeight,
   groupFills,
+  isFloorPlan,
   listExtentCorners,
   listLevels,
+  listOverheadStairLines,
   listPlanDoorSwings,
   listVisibleEdges,
   projectBounds,
@@ -22,56 +19,16 @@ import {
   traceRegions,
   type Extent,
   type Region,
-  type Room,
   type SectionCut,
-  type SectionLayer,
-  type SectionPlacement,
   type VisibleEdge,
 } from '@basswood/core/section';
+import { isPointInVolume } from '@basswood/core/shapes';
 import { MAP_CREDIT } from '@basswood/core/site';
+import type { CutLayer, Drawing, DrawingSource, DrawnSwing } from './types';
 
 /** Context is drawn this far around the design, as a fraction of the design's longer side. */
 const CONTEXT_MARGIN_RATIO = 0.3;
-
-export interface DrawingSource {
-  scene: Pick<SceneSettings, 'name' | 'units' | 'northAngle' | 'programTypes'>;
-  option: Pick<Option, 'name' | 'roomNames'>;
-  solid: OptionSolid;
-  placement: SectionPlacement;
-}
-
-export interface CutLayer {
-  layer: SectionLayer;
-  fills: { color: string; regions: Region[] }[];
-  /** The union of `fills`. */
-  outline: Region[];
-}
-
-export interface DrawnSwing {
-  hinge: Vec2;
-  openEnd: Vec2;
-  /** The ends of the arc, in counter-clockwise order. */
-  arc: [Vec2, Vec2];
-  radius: number;
-}
-
-/** A plan or section in metres, with Y up. A plan keeps the scene's X and Y, and a section keeps its heights. */
-export interface Drawing {
-  sceneName: string;
-  optionName: string;
-  title: string;
-  units: Units;
-  extent: Extent;
-  cutArea: number;
-  cutLayers: CutLayer[];
-  edges: VisibleEdge[];
-  doorSwings: DrawnSwing[];
-  rooms: Room[];
-  levels: number[];
-  /** Degrees clockwise from the top of the sheet. Null for a vertical section. */
-  northAngle: number | null;
-  mapCredit: string | null;
-}
+const DOOR_TOLERANCE = 0.001;
 
 function computeCropExtent({ frame }: SectionCut, bounds: Bounds): Extent {
   const extent = projectBounds(frame, bounds);
@@ -106,12 +63,47 @@ function traceCutLayers({ solid, scene }: DrawingSource, cut: SectionCut, cropEx
     .filter(({ outline }) => outline.length > 0);
 }
 
+function toPlanPoint([x, y]: Vec3): Vec2 {
+  return [x, y];
+}
+
+function isDoor(placed: PlacedVolume | undefined): boolean {
+  return placed?.volume.componentType === 'door';
+}
+
+function isDoorEdge({ solid, placement }: DrawingSource, { layer, start, end }: VisibleEdge): boolean {
+  if (layer !== 'component') return false;
+  const midpoint: Vec3 = [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2, placement.offset];
+  return findVolumesAtHeight(solid, placement.offset, computeExtent([start, end], DOOR_TOLERANCE)).some(
+    (placed) => isDoor(placed) && isPointInVolume(placed, midpoint, DOOR_TOLERANCE),
+  );
+}
+
+function traceLinework(
+  source: DrawingSource,
+  cut: SectionCut,
+  bounds: Bounds,
+): Pick<Drawing, 'cutLayers' | 'edges'> {
+  const { solid, placement } = source;
+  const cropExtent = computeCropExtent(cut, bounds);
+  // On a floor plan, the symbol of an open leaf replaces the model of a closed door.
+  const keepsDoors = !isFloorPlan(placement);
+  const fills = cut.fills.filter(({ volumeId }) => keepsDoors || !isDoor(solid.getPlacedVolume(volumeId)));
+  return {
+    cutLayers: traceCutLayers(source, { ...cut, fills }, cropExtent),
+    edges: listVisibleEdges(solid, { ...cut, fills }, cropExtent)
+      .filter((edge) => keepsDoors || !isDoorEdge(source, edge))
+      .map(({ layer, start, end }) => ({
+        layer,
+        start: orientPoint(cut, start),
+        end: orientPoint(cut, end),
+      })),
+  };
+}
+
 function listDrawnSwings(solid: OptionSolid, height: number): DrawnSwing[] {
   return listPlanDoorSwings(solid, height).map((swing) => {
-    const [hinge, openEnd, closedEnd] = [swing.hinge, swing.openEnd, swing.closedEnd].map(([x, y]): Vec2 => [
-      x,
-      y,
-    ]);
+    const [hinge, openEnd, closedEnd] = [swing.hinge, swing.openEnd, swing.closedEnd].map(toPlanPoint);
     const openX = openEnd[0] - hinge[0];
     const openY = openEnd[1] - hinge[1];
     const closesCounterClockwise = openX * (closedEnd[1] - hinge[1]) > openY * (closedEnd[0] - hinge[0]);
@@ -130,20 +122,19 @@ export function createDrawing(source: DrawingSource): Result<Drawing> {
   if (!bounds) return { ok: false, reason: 'There is nothing to draw yet. Add a volume first.' };
 
   const cut = sectionOf(solid, placement);
-  const cropExtent = computeCropExtent(cut, bounds);
-  const cutLayers = traceCutLayers(source, cut, cropExtent);
-  const edges = listVisibleEdges(solid, cut, cropExtent).map(({ layer, start, end }) => ({
-    layer,
-    start: orientPoint(cut, start),
-    end: orientPoint(cut, end),
-  }));
+  const { cutLayers, edges } = traceLinework(source, cut, bounds);
   const drawnLayers = new Set([...cutLayers, ...edges].map(({ layer }) => layer));
   if (drawnLayers.size === 0) {
     return { ok: false, reason: 'The plane hides the whole model. Move it or flip it.' };
   }
 
   const isPlan = placement.axis === 'z';
+  const stairLines = isFloorPlan(placement) ? listOverheadStairLines(solid, placement.offset) : [];
+  const overheadLines = stairLines.map((line) => line.map(toPlanPoint));
+  const doorSwings = isFloorPlan(placement) ? listDrawnSwings(solid, placement.offset) : [];
   const extent = computeExtent([
+    ...overheadLines.flat(),
+    ...doorSwings.map(({ openEnd }) => openEnd),
     ...cutLayers.flatMap(({ outline }) => outline.flatMap(({ outer }) => outer)),
     ...edges.flatMap(({ start, end }) => [start, end]),
   ]);
@@ -157,7 +148,8 @@ export function createDrawing(source: DrawingSource): Result<Drawing> {
     cutArea: cut.area,
     cutLayers,
     edges,
-    doorSwings: isPlan && !placement.flipped ? listDrawnSwings(solid, placement.offset) : [],
+    doorSwings,
+    overheadLines,
     rooms: isPlan ? findRooms(solid, placement.offset, option.roomNames) : [],
     levels,
     northAngle: isPlan ? scene.northAngle : null,

@@ -11,7 +11,7 @@ import {
 import { METRES_PER_UNIT } from '@basswood/core/units';
 import { COLORS } from '@basswood/config/tokens';
 import * as dxf from '@tarikjabiri/dxf';
-import type { Drawing, DrawnSwing } from './drawing';
+import type { Drawing, DrawnSwing } from './types';
 import { suggestScale } from './sheet';
 
 /** Each layer's AutoCAD color index. 7 is black on paper and white on a dark screen; 8 and 9 are greys. */
@@ -25,6 +25,7 @@ const LAYER_COLORS = {
   'BEYOND-COMPONENTS': 8,
   'BEYOND-CONTEXT': 9,
   'DOOR-SWINGS': 8,
+  OVERHEAD: 9,
   ROOMS: 3,
   'ROOM-LABELS': 7,
   LEVELS: 1,
@@ -171,6 +172,7 @@ export function writeDxf(drawing: Drawing): string {
     writer.addRings(outline.flatMap(listRegionRings), LAYER_NAMES[layer].cut);
   }
   for (const swing of drawing.doorSwings) writer.addDoorSwing(swing);
+  for (const [start, end] of drawing.overheadLines) writer.addLine(start, end, 'OVERHEAD');
   addRooms(writer, drawing);
   addLevels(writer, drawing);
   addTitle(writer, drawing);

@@ -1,4 +1,5 @@
-export { createDrawing, type Drawing, type DrawingSource } from './drawing';
+export { createDrawing } from './drawing';
 export { writeDxf } from './dxf';
 export { DRAWING_SCALES, layOutSheet, suggestScale, type DrawingScale } from './sheet';
 export { writeSvg } from './svg';
+export type { Drawing, DrawingSource } from './types';

@@ -1,7 +1,7 @@
 import { COLORS } from '@basswood/config/tokens';
 import type { Vec2 } from '@basswood/core/math';
 import { chooseScaleBar, formatSectionArea } from '@basswood/core/section';
-import type { Drawing } from './drawing';
+import type { Drawing } from './types';
 import { SHEET_MARGIN, TITLE_BLOCK_HEIGHT, type Sheet } from './sheet';
 import { createElement, createText, fitFontSize, formatPoint, formatPolyline, PEN } from './svg-elements';
 

@@ -10,7 +10,7 @@ import {
   type Room,
   type SectionLayer,
 } from '@basswood/core/section';
-import type { CutLayer, Drawing } from './drawing';
+import type { CutLayer, Drawing } from './types';
 import { layOutSheet, type DrawingScale, type Sheet } from './sheet';
 import {
   createElement,
@@ -76,12 +76,23 @@ function createCutGroup({ layer, fills, outline }: CutLayer, sheet: Sheet): stri
 }
 
 function createDoorSwingPaths({ doorSwings }: Drawing, sheet: Sheet): string[] {
-  return doorSwings.map(({ hinge, openEnd, arc, radius }) => {
+  return doorSwings.flatMap(({ hinge, openEnd, arc, radius }) => {
     const leaf = formatPolyline([hinge, openEnd].map(sheet.toSheetPoint));
     const [start, end] = arc.map(sheet.toSheetPoint).map(formatPoint);
     const sheetRadius = formatMillimetres(radius * sheet.millimetresPerMetre);
-    return createElement('path', { d: `${leaf}M${start}A${sheetRadius} ${sheetRadius} 0 0 0 ${end}` });
+    return [
+      createElement('path', { d: `M${start}A${sheetRadius} ${sheetRadius} 0 0 0 ${end}` }),
+      createElement('path', { d: leaf, 'stroke-width': 2 * PEN.light }),
+    ];
   });
+}
+
+function createOverheadGroup({ overheadLines }: Drawing, sheet: Sheet): string {
+  return createElement(
+    'g',
+    { id: 'overhead', ...createStroke(COLORS.muted, PEN.fine), 'stroke-dasharray': '1 0.7' },
+    overheadLines.map((line) => createElement('path', { d: formatPolyline(line.map(sheet.toSheetPoint)) })),
+  );
 }
 
 function createRoomLabel(room: Room, { units }: Drawing, sheet: Sheet): string[] {
@@ -150,6 +161,7 @@ export function writeSvg(drawing: Drawing, scale: DrawingScale): string {
     createElement('rect', { width: sheet.width, height: sheet.height, fill: COLORS.card }),
     ...createGroundLine(drawing, sheet),
     ...createEdgePaths(drawing, sheet),
+    createOverheadGroup(drawing, sheet),
     createElement(
       'g',
       { id: 'door-swings', ...createStroke(COLORS.ink, PEN.fine) },
