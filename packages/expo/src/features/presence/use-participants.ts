@@ -12,12 +12,15 @@ const PARTICIPANT_FIELDS: (keyof Participant)[] = [
   'activeTool',
 ];
 
-/** Returns everyone present, this user included. A moving cursor or a drag preview causes no render. */
-export function useParticipants(): Participant[] {
+/** Re-renders when the identity of the selected value changes. */
+export function usePresence<Value>(selector: (participants: readonly Presence[]) => Value): Value {
   const { client } = useSession();
   const subscribe = useCallback((listener: () => void) => client.subscribe('presence', listener), [client]);
-  const snapshot = useSyncExternalStore(subscribe, () =>
-    JSON.stringify(client.getParticipants(), PARTICIPANT_FIELDS),
-  );
+  return useSyncExternalStore(subscribe, () => selector(client.getParticipants()));
+}
+
+/** Returns everyone present, this user included. A moving cursor or a drag preview causes no render. */
+export function useParticipants(): Participant[] {
+  const snapshot = usePresence((participants) => JSON.stringify(participants, PARTICIPANT_FIELDS));
   return useMemo(() => JSON.parse(snapshot), [snapshot]);
 }
