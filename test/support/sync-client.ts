@@ -1,16 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import {
-  createSceneClient,
-  type SceneClient,
-  type SyncEnvironment,
-  type SyncStatus,
-  type Transport,
-} from '@basswood/sync/client';
+import { createSceneClient, type SceneClient, type SyncStatus, type Transport } from '@basswood/sync/client';
 import { SOCKET_PROTOCOL } from '@basswood/sync/protocol';
-import { createProcessLocks } from '@basswood/sync/storage';
 import { WebSocket } from 'ws';
-import { createScheduler } from '../../packages/server/src/realtime/scheduler';
-import { MemoryStorage } from '../stand-ins/memory-storage';
+import { createTestEnvironment } from './sync-environment';
 
 /** Reaches a real server from Node, with the bearer header that a phone sends. */
 export function createNodeTransport(url: string, token: string): Transport {
@@ -25,24 +16,6 @@ export function createNodeTransport(url: string, token: string): Transport {
     async sendRequest(path, body) {
       const response = await fetch(url + path, { method: body ? 'POST' : 'GET', headers, body });
       return { ok: response.ok, json: await response.json() };
-    },
-  };
-}
-
-/** A device with empty storage and the system's clock. */
-export function createTestEnvironment(userId: string, transport: Transport): SyncEnvironment {
-  return {
-    serverUrl: 'https://basswood.test',
-    userId,
-    transport,
-    storage: new MemoryStorage(),
-    locks: createProcessLocks(),
-    scheduler: createScheduler({ now: () => new Date() }),
-    createId: randomUUID,
-    getRandom: Math.random,
-    subscribeToNetwork: () => () => {},
-    reportError(error) {
-      throw error;
     },
   };
 }

@@ -17,7 +17,8 @@ import type { PresenceUpdate, SceneClient, SubmitOptions, SyncStatus } from './t
 
 /** How long an opening scene waits for its welcome before it shows the cached copy. */
 const CACHE_FALLBACK_DELAY_MS = 3000;
-const MIN_CHECKPOINT_DELAY_MS = 2000;
+const WELCOME_CHECKPOINT_DELAY_MS = 2000;
+const MIN_CHECKPOINT_DELAY_MS = 20_000;
 /** A checkpoint rewrites the whole cached scene, so a large scene takes one less often. */
 const CHECKPOINT_DELAY_MS_PER_VOLUME = 10;
 
@@ -163,7 +164,7 @@ class Client implements SceneClient {
     this.cacheFallbackTimer.cancel();
     this.view.applySnapshot(records, this.queue.takeHandled(lastN));
     this.presence.resetParticipants(participants);
-    this.scheduleCheckpoint(MIN_CHECKPOINT_DELAY_MS);
+    this.scheduleCheckpoint(WELCOME_CHECKPOINT_DELAY_MS);
     this.publishChanges({ phase: 'open', role, isOffline: false });
     this.events.emit('presence', participants);
   }

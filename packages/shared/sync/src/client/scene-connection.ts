@@ -1,6 +1,7 @@
 import {
   getScenePath,
   HEARTBEAT_INTERVAL_MS,
+  HEARTBEAT_TEXT,
   parseCloseCode,
   SYNC_LIMITS,
   type ClientMessage,
@@ -138,7 +139,7 @@ export class SceneConnection {
 
   /** Answers the server's heartbeat instead of using a timer, which browsers throttle in a hidden tab. */
   private sendHeartbeat(): void {
-    this.socket?.send(JSON.stringify({ type: 'heartbeat' } satisfies ClientMessage));
+    this.socket?.send(HEARTBEAT_TEXT);
     // The backoff resets only once a connection has lasted, so that one that fails after its welcome slows down.
     if (this.stream) this.failureCount = 0;
     else this.timers.heartbeat.start(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);

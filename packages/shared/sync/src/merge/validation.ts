@@ -1,4 +1,5 @@
 import {
+  findTransformError,
   findVolumeError,
   optionSchema,
   referenceSchema,
@@ -7,6 +8,7 @@ import {
   strokeSchema,
   sunStudySchema,
   volumeSchema,
+  type Reference,
   type Result,
   type Role,
   type Volume,
@@ -108,6 +110,7 @@ function findRecordError(sceneId: string, { entity, entityId }: Operation, recor
   }
   const timestamp = record.createdAt ?? record.dateTime;
   if (typeof timestamp === 'string' && timestamp < EARLIEST_TIMESTAMP) return 'Choose a date after 1900.';
+  if (entity === 'reference') return findTransformError((record as Reference).transform);
   if (entity !== 'volume') return null;
   const volume = record as Volume;
   return (volume.kind === 'context') === (volume.optionId === null)

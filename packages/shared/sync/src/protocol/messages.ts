@@ -15,13 +15,15 @@ export const EMPTY_PRESENCE_STATE: PresenceState = {
   headset: null,
 };
 
-const clientMessageSchema = z.discriminatedUnion('type', [
+export const clientMessageSchema = z.discriminatedUnion('type', [
   gestureBatchSchema,
   z.object({ type: z.literal('presence'), state: presenceStateSchema }),
   z.object({ type: z.literal('noticesShown'), throughSequence: z.int().nonnegative() }),
   z.object({ type: z.literal('heartbeat') }),
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+export const HEARTBEAT_TEXT = JSON.stringify({ type: 'heartbeat' } satisfies ClientMessage);
 
 /** Returns null when `text` is not a valid message. */
 export function parseClientMessage(text: string): ClientMessage | null {
