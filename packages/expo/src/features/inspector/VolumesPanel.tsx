@@ -1,6 +1,6 @@
 import { isCut } from '@basswood/core/glue';
 import { getVolumeLabel, listOptionVolumes, type Volume } from '@basswood/core/records';
-import { formatNumber } from '@basswood/core/units';
+import { formatCount } from '@basswood/core/units';
 import { useState, type ReactElement } from 'react';
 import { Icon } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
@@ -23,10 +23,6 @@ import { describeSize, getVolumeIcon } from './volume-text';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 12;
-
-function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function VolumeRow({ volume }: { volume: Volume }): ReactElement {
   const { store } = useSession();

@@ -1,3 +1,4 @@
+import { createViewProjection, getGridStep } from '@basswood/core/camera';
 import { releasePlacement } from '@basswood/core/glue';
 import type { SolidPatch } from '@basswood/core/kernel';
 import type { Vec3 } from '@basswood/core/math';
@@ -9,8 +10,6 @@ import { defineSessionValue } from '~/features/editor/session/session-value';
 import type { EditorSession } from '~/features/editor/session/types';
 import { createId } from '~/lib/ids';
 import { showToast } from '~/lib/toast';
-import { getGridStep } from '~/three/camera/camera-pose';
-import { createViewProjection } from '~/three/camera/view-projection';
 
 /** In layout points. */
 const HANDLE_LENGTH = 68;

@@ -1,5 +1,5 @@
 import { doVolumesOverlap, type OptionSolid, type PlacedVolume, type SolidHit } from '../kernel';
-import { dotVectors, offsetPoint, type Vec3 } from '../math';
+import { dotVectors, getAxis, offsetPoint, scaleVector, type Vec3 } from '../math';
 import { hasOpening } from '../records';
 import {
   CONTACT_TOLERANCE,
@@ -9,6 +9,7 @@ import {
   getWorldBounds,
   isHorizontal,
   isPointOnFace,
+  isSameDirection,
   listCorners,
   listFaces,
   measureExtent,
@@ -67,6 +68,8 @@ export function listContactsAt(solid: OptionSolid, point: Vec3): Contact[] {
 /** A cut or an opening lies behind the face that it is glued to; everything else lies in front. */
 function isRestingOn(solid: OptionSolid, placement: Placement, contact: Contact): boolean {
   const { plane, face } = contact;
+  const facesOutward = isSameDirection(scaleVector(getAxis(placement.world, 1), -1), plane.normal);
+  if (hasOpening(placement.volume) && !facesOutward) return false;
   const corners = listCorners(placement);
   const depth = measureExtent(corners, plane.normal);
   const touchingSide = isCut(placement.volume) || hasOpening(placement.volume) ? depth.max : depth.min;

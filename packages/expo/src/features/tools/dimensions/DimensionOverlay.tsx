@@ -1,4 +1,5 @@
 import { SIZES } from '@basswood/config/tokens';
+import type { ScreenPoint, ViewProjection } from '@basswood/core/camera';
 import { isFreeSnap } from '@basswood/core/snapping';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { useCanEdit, useEditorState, useSession } from '~/features/editor/sessio
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePaneController } from '~/features/editor/viewport/use-pane';
 import { useLayout } from '~/lib/use-layout';
-import type { ScreenPoint, ViewProjection } from '~/three/camera/view-projection';
 import { useToolController, useToolFeedback } from '../hooks';
 import { DimensionPill } from './DimensionPill';
 import { clampPillBox, createPillBox, layoutPills, type ScreenArea } from './pill-layout';

@@ -1,7 +1,7 @@
+import type { ScreenPoint, ViewSize } from '@basswood/core/camera';
 import { clampValue, type Vec3 } from '@basswood/core/math';
 import { getMidpoint } from '@basswood/core/shapes';
 import type { Dimension } from '@basswood/core/tools';
-import type { ScreenPoint, ViewSize } from '~/three/camera/view-projection';
 
 /** All in layout points. */
 export const PILL_HEIGHT = 26;

@@ -5,11 +5,11 @@ import { createTransform } from '../../math';
 import { getVolumeLabel, hasOpening } from '../../records';
 import { createTurn, getCenter, type Placement } from '../../shapes';
 import type { Snap } from '../../snapping';
-import { listSizeDimensions } from '../dimensions';
 import { getLitFace } from '../gestures/start-point';
 import { createPlacement } from '../new-volume';
 import type { ActionInput, Draft, ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
+import { listVolumeDimensions } from './opening-dimensions';
 import { findOpeningSite, placeOpening } from './opening-placement';
 import { placeStanding } from './standing-placement';
 
@@ -46,7 +46,7 @@ function createComponentDraft(context: ToolContext, placement: Placement): Draft
     label: getVolumeLabel(volume),
     changes: { create: [placement] },
     subjectIds: [volume.id],
-    dimensions: listSizeDimensions(context, placement),
+    dimensions: listVolumeDimensions(context, placement),
     followUpActions: hasOpening(volume) ? [] : [createTurnAction(context, placement)],
     litFace: getLitFace(getGlueContact(context.host.getSolid(), placement)),
   };
