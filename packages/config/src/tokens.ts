@@ -51,6 +51,17 @@ export const STROKE_COLORS = {
 /** From few to many hours of direct sun. */
 export const SUN_RAMP_COLORS = ['#46568C', '#7385B3', '#A9B3C9', '#DDD3B4', '#F8DF94', '#FFF3C9'] as const;
 
+/** From many hours of sun lost, through no change, to many gained. */
+export const SUN_CHANGE_COLORS = [
+  COLORS.void,
+  '#EC8F76',
+  '#F8CFC0',
+  COLORS.plaster,
+  '#BFE3D3',
+  '#6DB69E',
+  COLORS.gain,
+] as const;
+
 /** One color per participant; each has a contrast of at least 4.5 under white text. */
 export const PARTICIPANT_COLORS = [
   '#8A5A2B',

@@ -1,5 +1,5 @@
 import { COLORS } from '@basswood/config/tokens';
-import { ShaderMaterial, UniformsLib, UniformsUtils, type Plane } from 'three';
+import { FrontSide, ShaderMaterial, UniformsLib, UniformsUtils, type Plane } from 'three';
 import { LIT_FRAGMENT_DECLARATIONS, LIT_VERTEX_DECLARATIONS, LIT_VERTEX_STATEMENTS } from './lit-shader';
 import { createShaderColor } from './shader-color';
 
@@ -61,6 +61,8 @@ export function createSurfaceMaterial({
       baseOpacity: { value: opacity },
     },
     lights: true,
+    // three's default, the back faces, lets light leak in where a wall meets a floor.
+    shadowSide: FrontSide,
     clipping: true,
     clippingPlanes: clippingPlanes ?? null,
     transparent: opacity < 1,

@@ -89,11 +89,8 @@ export async function findContextVolumes(db: Database, request: ContextRequest):
 function createReplacementEdits(document: SceneDocument, volumes: readonly Volume[]): Edit[] {
   const keptIds = new Set(volumes.map((volume) => volume.id));
   const removed = listContextVolumes(document).filter((volume) => !keptIds.has(volume.id));
-  const writes = volumes.map((volume): Edit => {
-    if (!document.volumes.has(volume.id)) return { op: 'create', entity: 'volume', record: volume };
-    const { id, transform, dims, profile, holes, heightGuessed } = volume;
-    return { op: 'update', entity: 'volume', id, fields: { transform, dims, profile, holes, heightGuessed } };
-  });
+  // Creating a volume that exists replaces it.
+  const writes = volumes.map((record): Edit => ({ op: 'create', entity: 'volume', record }));
   return removed.map(createDeleteEdit).concat(writes);
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { Range, SceneDocument, Volume } from '../records';
+import { measureSignedArea } from '../math';
+import type { Edit, Option, Range, SceneDocument, Volume } from '../records';
 
 export const CONTEXT_RADIUS_RANGE: Range = { min: 100, max: 500 };
 
@@ -13,4 +14,31 @@ export const contextRadiusSchema = z
 /** Returns the scene's context volumes, demolished ones included. */
 export function listContextVolumes({ volumes }: SceneDocument): Volume[] {
   return [...volumes.values()].filter((volume) => volume.kind === 'context');
+}
+
+/** Returns the context volumes that the option demolishes. Its list can also name ones that are not loaded. */
+export function listDemolishedVolumes({ options, volumes }: SceneDocument, optionId: string): Volume[] {
+  return options.get(optionId)?.demolishedIds.flatMap((id) => volumes.get(id) ?? []) ?? [];
+}
+
+/** In m², without courtyards. */
+export function measureBuildingFootprint({ profile, holes }: Volume): number {
+  const [outerArea, ...holeAreas] = [profile ?? [], ...(holes ?? [])].map((ring) =>
+    Math.abs(measureSignedArea(ring)),
+  );
+  return holeAreas.reduce((area, holeArea) => area - holeArea, outerArea);
+}
+
+export function createDemolitionEdit(
+  { id, demolishedIds }: Option,
+  volumeId: string,
+  isDemolished: boolean,
+): Edit {
+  const otherIds = demolishedIds.filter((demolishedId) => demolishedId !== volumeId);
+  return {
+    op: 'update',
+    entity: 'option',
+    id,
+    fields: { demolishedIds: isDemolished ? [...otherIds, volumeId] : otherIds },
+  };
 }

@@ -1,3 +1,12 @@
+export * from './color-scale';
+export { buildOccluders, type ModelTriangles, type ShadingGeometry } from './occluders';
+export { listGroundCorners } from './sample-grid';
 export * from './site-clock';
 export * from './solar-position';
+export { getStudyRegion, type StudyRegion } from './study-region';
+export * from './sun-area';
 export * from './sun-day';
+export * from './sun-hours-map';
+export * from './sun-path';
+export * from './sun-probe';
+export { createLitCounter } from './sun-tracer';

@@ -7,7 +7,7 @@ import { readShapes } from './geojson';
 import type { MapBuilding, MapShape, SkippedFeature } from './types';
 
 /** The fraction of an outline that its parts must cover to replace it. */
-const MIN_PART_COVERAGE = 0.8;
+const MIN_PART_COVERAGE = 0.9;
 /** In metres. A guess uses the first radius that contains a known height. */
 const HEIGHT_SEARCH_RADII = [150, 600];
 const FALLBACK_HEIGHT = 3 * DEFAULT_FLOOR_HEIGHT;

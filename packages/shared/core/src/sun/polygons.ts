@@ -1,0 +1,56 @@
+import {
+  addVectors,
+  crossVectors,
+  measureLength,
+  normalizeVector,
+  offsetPoint,
+  subtractVectors,
+  type Vec3,
+} from '../math';
+import { createWorkPlane, type WorkPlane } from '../shapes';
+
+/** In metres. A sample lies this far in front of its surface, so that the surface does not shade it. */
+export const SURFACE_OFFSET = 0.01;
+
+export interface VertexBuffer {
+  origin: Vec3;
+  /** Relative to `origin`. */
+  positions: Float32Array;
+}
+
+/** Returns world coordinates. */
+export function readVertices(
+  { origin, positions }: VertexBuffer,
+  firstVertex: number,
+  vertexCount: number,
+): Vec3[] {
+  const vertices: Vec3[] = [];
+  for (let offset = firstVertex * 3; vertices.length < vertexCount; offset += 3) {
+    vertices.push([
+      origin[0] + positions[offset],
+      origin[1] + positions[offset + 1],
+      origin[2] + positions[offset + 2],
+    ]);
+  }
+  return vertices;
+}
+
+/** Returns the normal of a polygon, with a length of twice its area. */
+export function computeAreaVector(vertices: readonly Vec3[]): Vec3 {
+  const spokes = vertices.map((vertex) => subtractVectors(vertex, vertices[0]));
+  return spokes
+    .slice(1)
+    .reduce((sum, spoke, index) => addVectors(sum, crossVectors(spokes[index], spoke)), [0, 0, 0]);
+}
+
+/** Returns the plane on which a polygon is sampled. On a floor its X axis follows the longest edge. */
+export function createSamplePlane(vertices: readonly Vec3[], normal: Vec3): WorkPlane {
+  const longestEdge = vertices
+    .map((vertex, index) => subtractVectors(vertices[(index + 1) % vertices.length], vertex))
+    .reduce((a, b) => (measureLength(a) >= measureLength(b) ? a : b));
+  return createWorkPlane(
+    offsetPoint(vertices[0], normal, SURFACE_OFFSET),
+    normal,
+    normalizeVector(longestEdge),
+  );
+}
