@@ -4,8 +4,8 @@ import { getRecordKey, type Scheduler } from '@basswood/sync/protocol';
 import { RejectionError } from '../../packages/server/src/realtime/rejection-error';
 import type {
   ClientCounter,
+  Commit,
   SceneRepository,
-  SceneTransaction,
   StoredNotice,
 } from '../../packages/server/src/realtime/repository';
 import { createHub } from '../../packages/server/src/realtime/scene-hub';
@@ -21,23 +21,39 @@ export interface StoredScene {
   storagePaths: Set<string>;
 }
 
-function createTransaction(scene: StoredScene, userIds: string[]): SceneTransaction {
+function createRepository(server: InMemoryServer, sceneId: string): SceneRepository {
+  const getScene = () => server.getScene(sceneId);
   return {
-    sequence: scene.sequence,
-    roles: new Map([...scene.roles].filter(([userId]) => userIds.includes(userId))),
-    readLiveRows: async () => [...scene.rows.values()].filter((row) => !row.isDeleted),
+    sceneId,
+    async readHead(userIds) {
+      const { sequence, roles } = getScene();
+      return { sequence, roles: new Map([...roles].filter(([userId]) => userIds.includes(userId))) };
+    },
+    readLiveRows: async () => [...getScene().rows.values()].filter((row) => !row.isDeleted),
     readTombstones: async (refs) =>
-      refs.flatMap((ref) => scene.rows.get(getRecordKey(ref)) ?? []).filter((row) => row.isDeleted),
-    readCounter: async (clientId) => scene.counters.get(clientId),
+      refs.flatMap((ref) => getScene().rows.get(getRecordKey(ref)) ?? []).filter((row) => row.isDeleted),
+    readCounter: async (clientId) => getScene().counters.get(clientId),
     readNotices: async (userId) =>
-      scene.notices.filter((notice) => notice.userId === userId).map(({ text }) => text),
-    readDisplayNames: async (ids) => new Map(ids.map((userId) => [userId, userId])),
-    readStoragePaths: async () => scene.storagePaths,
-    async writeCommit({ sequence, rows, counters, notices }) {
+      getScene().notices.flatMap((notice) => (notice.userId === userId ? notice.text : [])),
+    readDisplayNames: async (userIds) => new Map(userIds.map((userId) => [userId, userId])),
+    readStoragePaths: async () => getScene().storagePaths,
+    async writeCommit(commit) {
+      server.beforeCommit(commit);
+      const { sequence, roles, rows, counters, notices } = commit;
+      const scene = getScene();
+      const hasCurrentRoles = [...roles].every(([userId, role]) => scene.roles.get(userId) === role);
+      if (sequence !== scene.sequence + 1 || !hasCurrentRoles) return false;
       scene.sequence = sequence;
       for (const row of rows) scene.rows.set(getRecordKey(row), row);
       for (const counter of counters) scene.counters.set(counter.clientId, counter);
       for (const notice of notices) scene.notices.push({ ...notice, sequence });
+      return true;
+    },
+    async deleteNotices(userId, throughSequence) {
+      const scene = getScene();
+      scene.notices = scene.notices.filter(
+        (notice) => notice.userId !== userId || notice.sequence > throughSequence,
+      );
     },
   };
 }
@@ -45,21 +61,14 @@ function createTransaction(scene: StoredScene, userIds: string[]): SceneTransact
 /** The real hub and merge rule over maps instead of PostgreSQL. A user's id is also their display name. */
 export class InMemoryServer {
   readonly scenes = new Map<string, StoredScene>();
-  readonly repository: SceneRepository = {
-    runTransaction: async (sceneId, userIds, run) => run(createTransaction(this.getScene(sceneId), userIds)),
-    deleteNotices: async (sceneId, userId, throughSequence) => {
-      const scene = this.getScene(sceneId);
-      scene.notices = scene.notices.filter(
-        (notice) => notice.userId !== userId || notice.sequence > throughSequence,
-      );
-    },
-  };
+  /** Runs before each write. A test throws here to simulate a database error. */
+  beforeCommit = (_commit: Commit) => {};
   readonly errors: unknown[] = [];
   readonly hub: SceneHub;
 
   constructor(scheduler: Scheduler) {
     this.hub = createHub({
-      repository: this.repository,
+      openRepository: (sceneId) => createRepository(this, sceneId),
       scheduler,
       reportError: (error) => this.errors.push(error),
     });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { memberships } from '@basswood/db';
 import type { SceneClient } from '@basswood/sync/client';
 import {
   getCloseCode,
@@ -10,6 +11,7 @@ import {
   TOKEN_PROTOCOL_PREFIX,
   type Gesture,
 } from '@basswood/sync/protocol';
+import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createSceneHub } from '../../packages/server/src/realtime';
@@ -100,7 +102,19 @@ describe('on the real server', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  test('the scene lock stops two processes from deleting both last options', { repeats: 5 }, async () => {
+  test('a commit checks the role in the database, not the cached one', async () => {
+    await server.context.db
+      .update(memberships)
+      .set({ role: 'viewer' })
+      .where(eq(memberships.sceneId, sceneId));
+
+    bystander.submitEdits([createVolume('Tower', { optionId: optionIds[0] })], { label: 'Box' });
+    await waitUntilSynced(bystander);
+
+    expect((await server.context.hub.readDocument(sceneId)).volumes.size).toBe(0);
+  });
+
+  test('two processes cannot delete both last options', { repeats: 5 }, async () => {
     const hubs = [server.context.hub, createSceneHub(server.context)];
     await Promise.all(hubs.map((hub) => hub.readDocument(sceneId)));
     const createDelete = (entityId: string): Gesture => ({
@@ -145,17 +159,9 @@ test('a client that stops reading is dropped before its backlog passes the limit
 
 test('a gesture that fails in the database costs no other gesture of its shared commit', async () => {
   const { server, ann, ben, deliverMessages, readDocument } = await openSimulatedScene([]);
-  const { runTransaction } = server.repository;
-  server.repository.runTransaction = (sceneId, userIds, run) =>
-    runTransaction(sceneId, userIds, (transaction) =>
-      run({
-        ...transaction,
-        writeCommit: (commit) =>
-          commit.rows.some(({ entityId }) => entityId === 'Ann')
-            ? Promise.reject(new Error('Invalid input'))
-            : transaction.writeCommit(commit),
-      }),
-    );
+  server.beforeCommit = ({ rows }) => {
+    if (rows.some(({ entityId }) => entityId === 'Ann')) throw new Error('Invalid input');
+  };
   const submitBox = (userId: string) => {
     const fields = createTestVolume({ id: userId });
     const ops: Gesture['ops'] = [

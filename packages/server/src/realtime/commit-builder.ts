@@ -1,3 +1,4 @@
+import type { Role } from '@basswood/core/records';
 import {
   formatNotice,
   isViewSetting,
@@ -6,53 +7,35 @@ import {
   type MergeResult,
   type Notice,
   type Row,
-  type SceneState,
   type WriterRole,
 } from '@basswood/sync/merge';
 import { getRecordKey, type Acknowledgement, type Gesture } from '@basswood/sync/protocol';
 import { RejectionError } from './rejection-error';
-import type { ClientCounter, Commit, SceneTransaction, StoredNotice } from './repository';
-
-/** The in-memory copy of a scene's rows, which spares each commit from reading them. */
-export interface SceneCache {
-  state: SceneState;
-  counters: Map<string, ClientCounter>;
-}
-
-/** Returns the last `n` handled for `clientId`, or null when that id belongs to another user. */
-export async function readLastN(
-  transaction: SceneTransaction,
-  { counters }: SceneCache,
-  clientId: string,
-  userId: string,
-): Promise<number | null> {
-  const counter = counters.get(clientId) ?? (await transaction.readCounter(clientId));
-  if (!counter) return 0;
-  return counter.userId === userId ? counter.lastN : null;
-}
+import type { ClientCounter, Commit, StoredNotice } from './repository';
+import type { SceneCache } from './scene-cache';
 
 /** Merges gestures into the cache, and collects what one transaction must write. */
 export class CommitBuilder {
-  private readonly transaction: SceneTransaction;
   private readonly cache: SceneCache;
   private readonly now: number;
+  private readonly roles = new Map<string, Role>();
   private readonly rows = new Map<string, Row>();
   private readonly counters = new Map<string, ClientCounter>();
   private readonly notices: Notice[] = [];
   private isModified = false;
 
-  constructor(transaction: SceneTransaction, cache: SceneCache, now: number) {
-    this.transaction = transaction;
+  constructor(cache: SceneCache, now: number) {
     this.cache = cache;
     this.now = now;
   }
 
   /** Returns a RejectionError instead of throwing it, so that the other batches of the commit proceed. */
   async addBatch(userId: string, gestures: Gesture[]): Promise<Acknowledgement | RejectionError> {
-    const role = this.transaction.roles.get(userId);
+    const role = this.cache.roles.get(userId);
     if (!role) return new RejectionError('removed');
+    this.roles.set(userId, role);
     const { clientId } = gestures[0];
-    const previousN = await readLastN(this.transaction, this.cache, clientId, userId);
+    const previousN = await this.cache.loadLastN(clientId, userId);
     if (previousN === null) return new RejectionError('malformed');
     if (gestures[0].n > previousN + 1) return new RejectionError('resync', previousN);
 
@@ -69,12 +52,12 @@ export class CommitBuilder {
   }
 
   async addGesture(gesture: Gesture, userId: string, role: WriterRole): Promise<MergeResult['refusal']> {
-    const { state } = this.cache;
-    for (const row of await this.transaction.readTombstones(listTombstoneRefs(state, gesture))) {
+    const state = await this.cache.loadState();
+    for (const row of await this.cache.repository.readTombstones(listTombstoneRefs(state, gesture))) {
       state.setRow(row, row);
     }
     const hasStoragePath = gesture.ops.some(({ fields }) => 'storagePath' in fields);
-    const storagePaths = hasStoragePath ? await this.transaction.readStoragePaths() : new Set();
+    const storagePaths = hasStoragePath ? await this.cache.repository.readStoragePaths() : new Set();
 
     const { refusal, rows, notices } = mergeGesture(state, gesture, {
       userId,
@@ -89,19 +72,18 @@ export class CommitBuilder {
     return refusal;
   }
 
-  /** Returns null, and writes nothing, when every gesture had been handled before. */
-  async writeCommit(): Promise<Commit | null> {
-    this.cache.state.evictTombstones();
+  /** Returns null when every gesture had been handled before. */
+  async buildCommit(): Promise<Commit | null> {
     if (this.rows.size === 0 && this.counters.size === 0) return null;
-    const commit = {
-      sequence: this.transaction.sequence + 1,
+    (await this.cache.loadState()).evictTombstones();
+    return {
+      sequence: this.cache.sequence + 1,
+      roles: this.roles,
       modifiedAt: this.isModified ? this.now : null,
       rows: [...this.rows.values()],
       counters: [...this.counters.values()],
       notices: await this.formatNotices(),
     };
-    await this.transaction.writeCommit(commit);
-    return commit;
   }
 
   private async formatNotices(): Promise<StoredNotice[]> {
@@ -109,7 +91,7 @@ export class CommitBuilder {
     const otherUserIds = this.notices.flatMap(({ cause }) =>
       typeof cause === 'string' ? [] : cause.otherUserId,
     );
-    const names = await this.transaction.readDisplayNames([...new Set(otherUserIds)]);
+    const names = await this.cache.repository.readDisplayNames([...new Set(otherUserIds)]);
     const uniqueNotices = new Map<string, StoredNotice>();
     for (const notice of this.notices) {
       const text = formatNotice(notice, (userId) => names.get(userId));

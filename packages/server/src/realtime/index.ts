@@ -9,7 +9,7 @@ export { createSocketServer } from './socket-route';
 
 export function createSceneHub({ db, clock, logger }: Pick<Services, 'db' | 'clock' | 'logger'>): SceneHub {
   return createHub({
-    repository: createPostgresRepository(db),
+    openRepository: (sceneId) => createPostgresRepository(db, sceneId),
     scheduler: createScheduler(clock),
     reportError: (error) => logger.error({ err: error }, 'Realtime request failed'),
   });

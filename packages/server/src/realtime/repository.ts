@@ -15,6 +15,8 @@ export interface StoredNotice {
 
 export interface Commit {
   sequence: number;
+  /** The role that the merge assumed for each author. */
+  roles: ReadonlyMap<string, Role>;
   /** The scene's new `updatedAt`, or null when only view settings or counters changed. */
   modifiedAt: number | null;
   rows: Row[];
@@ -22,32 +24,24 @@ export interface Commit {
   notices: StoredNotice[];
 }
 
-/** Holds the lock on one scene's row. */
-export interface SceneTransaction {
-  sequence: number;
-  /** The roles of those requested users who are members. */
-  roles: ReadonlyMap<string, Role>;
+/** The stored contents of one scene. */
+export interface SceneRepository {
+  sceneId: string;
+  /** `roles` omits non-members. Rejects with a RejectionError when the scene is deleted. */
+  readHead(userIds: string[]): Promise<{ sequence: number; roles: ReadonlyMap<string, Role> }>;
   readLiveRows(): Promise<Row[]>;
   readTombstones(refs: readonly RecordRef[]): Promise<Row[]>;
   readCounter(clientId: string): Promise<ClientCounter | undefined>;
   readNotices(userId: string): Promise<string[]>;
   readDisplayNames(userIds: string[]): Promise<Map<string, string>>;
   readStoragePaths(): Promise<Set<string>>;
-  writeCommit(commit: Commit): Promise<void>;
-}
-
-export interface SceneRepository {
-  /** Commits when `run` resolves. Rejects with a RejectionError when the scene is deleted. */
-  runTransaction<Value>(
-    sceneId: string,
-    userIds: string[],
-    run: (transaction: SceneTransaction) => Promise<Value>,
-  ): Promise<Value>;
-  deleteNotices(sceneId: string, userId: string, throughSequence: number): Promise<void>;
+  /** Atomic. Writes nothing and resolves to false unless `commit` is next in sequence and its roles are current. */
+  writeCommit(commit: Commit): Promise<boolean>;
+  deleteNotices(userId: string, throughSequence: number): Promise<void>;
 }
 
 export interface HubServices {
-  repository: SceneRepository;
+  openRepository(sceneId: string): SceneRepository;
   scheduler: Scheduler;
   reportError(error: unknown): void;
 }

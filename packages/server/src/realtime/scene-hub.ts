@@ -43,16 +43,16 @@ export function createHub(services: HubServices): SceneHub {
     listParticipants: (sceneId) => findRoom(sceneId)?.participants.listPresences() ?? [],
 
     readSnapshot: (sceneId, userId) =>
-      openRoom(sceneId).writer.readScene([userId], async ({ roles, sequence }, loadCache) => {
-        const role = roles.get(userId);
+      openRoom(sceneId).writer.readScene([userId], async (cache) => {
+        const role = cache.roles.get(userId);
         if (!role) throw new RejectionError('removed');
-        const records = (await loadCache()).state.listRecords();
-        return { sequence, role, serverTime: services.scheduler.now(), records };
+        const records = (await cache.loadState()).listRecords();
+        return { sequence: cache.sequence, role, serverTime: services.scheduler.now(), records };
       }),
 
     readDocument: (sceneId) =>
-      openRoom(sceneId).writer.readScene([], async (_transaction, loadCache) => {
-        const liveDocument = (await loadCache()).state.contents.createDocument();
+      openRoom(sceneId).writer.readScene([], async (cache) => {
+        const liveDocument = (await cache.loadState()).contents.createDocument();
         return {
           ...liveDocument,
           options: new Map(liveDocument.options),

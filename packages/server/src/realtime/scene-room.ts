@@ -1,34 +1,33 @@
 import { toVersionedRecord } from '@basswood/sync/merge';
 import type { Acknowledgement, ClientMessage, Rejection } from '@basswood/sync/protocol';
-import { readLastN } from './commit-builder';
 import { Connection } from './connection';
 import { Participants } from './participants';
 import { RejectionError } from './rejection-error';
-import type { Commit, HubServices, SceneTransaction } from './repository';
+import type { Commit, HubServices, SceneRepository } from './repository';
 import { SceneWriter } from './scene-writer';
 import type { ServerSocket, SocketIdentity, SocketListener } from './types';
 
 /** A client keeps one batch in flight, but the commit of an earlier copy can acknowledge it early. */
 const MAX_PENDING_BATCHES = 4;
 
-async function readDisplayName(transaction: SceneTransaction, userId: string): Promise<string> {
-  return (await transaction.readDisplayNames([userId])).get(userId) ?? 'Someone';
+async function readDisplayName(repository: SceneRepository, userId: string): Promise<string> {
+  return (await repository.readDisplayNames([userId])).get(userId) ?? 'Someone';
 }
 
 /** The sockets of one scene, and the messages between them and its writer. */
 export class SceneRoom {
   readonly writer: SceneWriter;
   readonly participants: Participants;
-  private readonly sceneId: string;
+  private readonly repository: SceneRepository;
   private readonly services: HubServices;
   /** Includes the sockets that still wait for a seat. */
   private readonly connections = new Set<Connection>();
 
   constructor(sceneId: string, services: HubServices) {
-    this.sceneId = sceneId;
+    this.repository = services.openRepository(sceneId);
     this.services = services;
     this.participants = new Participants(services.scheduler);
-    this.writer = new SceneWriter(sceneId, services, {
+    this.writer = new SceneWriter(this.repository, services.scheduler, {
       handleCommit: (commit, acknowledgements) => this.broadcastCommit(commit, acknowledgements),
       handleMissedCommits: () => this.closeConnections('resync'),
     });
@@ -59,10 +58,10 @@ export class SceneRoom {
   }
 
   async refreshMember(userId: string): Promise<void> {
-    await this.writer.readScene([userId], async (transaction) => {
-      const role = transaction.roles.get(userId);
+    await this.writer.readScene([userId], async (cache) => {
+      const role = cache.roles.get(userId);
       if (!role) return this.closeConnections('removed', (identity) => identity.userId === userId);
-      this.participants.updateMember(userId, role, await readDisplayName(transaction, userId));
+      this.participants.updateMember(userId, role, await readDisplayName(this.repository, userId));
       for (const connection of this.participants.listConnections(userId))
         connection.sendMessage({ type: 'role', role });
     });
@@ -88,24 +87,24 @@ export class SceneRoom {
     const { userId, clientId } = connection.identity;
     // Tells the client that the link works, while a large welcome is still loading.
     this.sendHeartbeat(connection);
-    await this.writer.readScene([userId], async (transaction, loadCache) => {
-      const role = transaction.roles.get(userId);
+    await this.writer.readScene([userId], async (cache) => {
+      const role = cache.roles.get(userId);
       if (!role) throw new RejectionError('removed');
       const admissionError = this.participants.findAdmissionError(userId);
       if (admissionError) throw new RejectionError(admissionError);
-      const cache = await loadCache();
-      const lastN = await readLastN(transaction, cache, clientId, userId);
+      const state = await cache.loadState();
+      const lastN = await cache.loadLastN(clientId, userId);
       if (lastN === null) throw new RejectionError('malformed');
-      const notices = await transaction.readNotices(userId);
-      const displayName = await readDisplayName(transaction, userId);
+      const notices = await this.repository.readNotices(userId);
+      const displayName = await readDisplayName(this.repository, userId);
       if (connection.isClosed()) return;
 
       this.participants.addConnection(connection, role, displayName);
       connection.sendMessage({
         type: 'welcome',
-        sequence: transaction.sequence,
+        sequence: cache.sequence,
         role,
-        records: cache.state.listRecords(),
+        records: state.listRecords(),
         lastN,
         serverTime: this.services.scheduler.now(),
         notices,
@@ -125,7 +124,7 @@ export class SceneRoom {
     } else if (message.type === 'noticesShown') {
       if (connection.unconfirmedNoticeMessageCount === 0) return;
       connection.unconfirmedNoticeMessageCount -= 1;
-      await this.services.repository.deleteNotices(this.sceneId, userId, message.throughSequence);
+      await this.repository.deleteNotices(userId, message.throughSequence);
     } else {
       if (message.gestures[0].clientId !== clientId) throw new RejectionError('malformed');
       if (connection.pendingBatchCount >= MAX_PENDING_BATCHES) throw new RejectionError('flooding');

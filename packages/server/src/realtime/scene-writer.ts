@@ -1,12 +1,14 @@
 import type { Edit, Result } from '@basswood/core/records';
-import { createOperation, resolveEdits, SceneState } from '@basswood/sync/merge';
-import { SYNC_LIMITS, type Acknowledgement, type Gesture } from '@basswood/sync/protocol';
-import { CommitBuilder, type SceneCache } from './commit-builder';
+import { createOperation, resolveEdits } from '@basswood/sync/merge';
+import { SYNC_LIMITS, type Acknowledgement, type Gesture, type Scheduler } from '@basswood/sync/protocol';
+import { CommitBuilder } from './commit-builder';
 import { RejectionError } from './rejection-error';
-import type { Commit, HubServices, SceneTransaction } from './repository';
+import type { Commit, SceneRepository } from './repository';
+import { SceneCache } from './scene-cache';
 
 /** Not a valid id, so no client can claim it. */
 const SERVER_CLIENT_ID = '@server';
+const MAX_COMMIT_ATTEMPTS = 3;
 
 interface Submission {
   userId: string;
@@ -21,25 +23,18 @@ export interface WriterListener {
   handleMissedCommits(): void;
 }
 
-type TransactionBody<Value> = (
-  transaction: SceneTransaction,
-  loadCache: () => Promise<SceneCache>,
-) => Promise<Value>;
-
-/** Runs the transactions of one scene one at a time. Gestures that arrive meanwhile share the next commit. */
+/** Runs the reads and commits of one scene one at a time. Gestures that arrive meanwhile share the next commit. */
 export class SceneWriter {
-  private readonly sceneId: string;
-  private readonly services: HubServices;
+  private readonly cache: SceneCache;
+  private readonly scheduler: Scheduler;
   private readonly listener: WriterListener;
   private readonly submissions: Submission[] = [];
-  private cache: SceneCache | null = null;
-  private sequence: number | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
   private taskCount = 0;
 
-  constructor(sceneId: string, services: HubServices, listener: WriterListener) {
-    this.sceneId = sceneId;
-    this.services = services;
+  constructor(repository: SceneRepository, scheduler: Scheduler, listener: WriterListener) {
+    this.cache = new SceneCache(repository, listener.handleMissedCommits);
+    this.scheduler = scheduler;
     this.listener = listener;
   }
 
@@ -51,9 +46,12 @@ export class SceneWriter {
     await this.lastTask;
   }
 
-  /** No commit is written or broadcast while `read` runs. */
-  readScene<Value>(userIds: string[], read: TransactionBody<Value>): Promise<Value> {
-    return this.enqueueTask(() => this.runTransaction(userIds, read));
+  /** The cache holds the current roles of `userIds`, and no commit is written or broadcast while `read` runs. */
+  readScene<Value>(userIds: string[], read: (cache: SceneCache) => Promise<Value>): Promise<Value> {
+    return this.enqueueTask(async () => {
+      await this.cache.refreshHead(userIds);
+      return read(this.cache);
+    });
   }
 
   submitGestures(userId: string, gestures: Gesture[]): Promise<Acknowledgement> {
@@ -64,11 +62,12 @@ export class SceneWriter {
   }
 
   applyServerEdits(userId: string, edits: readonly Edit[]): Promise<Result> {
-    const addEdits = async (builder: CommitBuilder, { state }: SceneCache): Promise<Result> => {
+    const addEdits = async (builder: CommitBuilder): Promise<Result> => {
+      const state = await this.cache.loadState();
       const changes = resolveEdits(state.contents, edits);
       if (!changes.ok) return changes;
       const ops = changes.value.map((change) => createOperation(change, state.getRow(change)?.version ?? 0));
-      const editedAt = this.services.scheduler.now();
+      const editedAt = this.scheduler.now();
       const gesture = { clientId: SERVER_CLIENT_ID, n: 1, editedAt, label: 'Server edit', ops };
       // Each operation has the current version as its base, so a refusal is never a conflict.
       const refusal = await builder.addGesture(gesture, userId, 'server');
@@ -122,40 +121,30 @@ export class SceneWriter {
     }
   }
 
+  /** Merges against the cache, and starts again from the database when the cache proves stale. */
   private async runCommit<Value>(
     userIds: string[],
-    build: (builder: CommitBuilder, cache: SceneCache) => Promise<Value>,
+    build: (builder: CommitBuilder) => Promise<Value>,
   ): Promise<{ value: Value; commit: Commit | null }> {
-    try {
-      const result = await this.runTransaction(userIds, async (transaction, loadCache) => {
-        if (transaction.roles.size === 0) throw new RejectionError('removed');
-        const cache = await loadCache();
-        const builder = new CommitBuilder(transaction, cache, this.services.scheduler.now());
-        return { value: await build(builder, cache), commit: await builder.writeCommit() };
-      });
-      if (result.commit) this.sequence = result.commit.sequence;
-      return result;
-    } catch (error) {
-      // The cache may hold merged gestures that the database rolled back.
-      if (!(error instanceof RejectionError)) this.cache = null;
-      throw error;
-    }
-  }
-
-  private runTransaction<Value>(userIds: string[], run: TransactionBody<Value>): Promise<Value> {
-    return this.services.repository.runTransaction(this.sceneId, userIds, (transaction) => {
-      if (this.sequence !== null && this.sequence !== transaction.sequence) {
-        this.cache = null;
-        this.listener.handleMissedCommits();
+    const { cache } = this;
+    for (let attempt = 1; attempt <= MAX_COMMIT_ATTEMPTS; attempt++) {
+      if (!userIds.every((userId) => cache.roles.has(userId))) await cache.refreshHead(userIds);
+      let isCacheValid = false;
+      try {
+        const builder = new CommitBuilder(cache, this.scheduler.now());
+        const value = await build(builder);
+        const commit = await builder.buildCommit();
+        isCacheValid = !commit || (await cache.repository.writeCommit(commit));
+        if (!isCacheValid) continue;
+        if (commit) cache.sequence = commit.sequence;
+        return { value, commit };
+      } finally {
+        // After an error too, the cache holds merged gestures that the database lacks.
+        if (!isCacheValid) cache.clear();
       }
-      this.sequence = transaction.sequence;
-      return run(transaction, async () => {
-        this.cache ??= {
-          state: new SceneState(this.sceneId, await transaction.readLiveRows()),
-          counters: new Map(),
-        };
-        return this.cache;
-      });
-    });
+    }
+    throw new Error(
+      `Scene ${cache.repository.sceneId} changed during ${MAX_COMMIT_ATTEMPTS} commit attempts.`,
+    );
   }
 }

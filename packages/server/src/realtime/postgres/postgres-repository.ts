@@ -7,49 +7,39 @@ import {
   sceneSyncStates,
   users,
   type Database,
-  type Transaction,
 } from '@basswood/db';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { RejectionError } from '../rejection-error';
-import type { SceneRepository, SceneTransaction } from '../repository';
+import type { SceneRepository } from '../repository';
 import { readLiveRows, readTombstones } from './read-rows';
 import { writeCommit } from './write-commit';
 
 /** The client shows one summary of them, so more would only lengthen the welcome. */
 const MAX_WELCOME_NOTICES = 1000;
 
-async function lockScene(
-  transaction: Transaction,
-  sceneId: string,
-  userIds: string[],
-): Promise<Pick<SceneTransaction, 'sequence' | 'roles'>> {
-  const isLiveScene = and(eq(scenes.id, sceneId), eq(scenes.deleted, false));
-  await transaction.select({ id: scenes.id }).from(scenes).where(isLiveScene).for('no key update');
-  // A second statement, because a statement that waits for a lock still reads other tables as of its start.
-  const rows = await transaction
-    .select({ sequence: sceneSyncStates.sequence, userId: memberships.userId, role: memberships.role })
-    .from(scenes)
-    .leftJoin(sceneSyncStates, eq(sceneSyncStates.sceneId, scenes.id))
-    .leftJoin(memberships, and(eq(memberships.sceneId, scenes.id), inArray(memberships.userId, userIds)))
-    .where(isLiveScene);
-  if (rows.length === 0) throw new RejectionError('deleted');
+export function createPostgresRepository(db: Database, sceneId: string): SceneRepository {
   return {
-    sequence: rows[0].sequence ?? 0,
-    roles: new Map(rows.flatMap(({ userId, role }) => (userId && role ? [[userId, role]] : []))),
-  };
-}
+    sceneId,
+    readLiveRows: () => readLiveRows(db, sceneId),
+    readTombstones: (refs) => readTombstones(db, sceneId, refs),
+    writeCommit: (commit) => writeCommit(db, sceneId, commit),
 
-function createQueries(
-  transaction: Transaction,
-  sceneId: string,
-): Omit<SceneTransaction, 'sequence' | 'roles'> {
-  return {
-    readLiveRows: () => readLiveRows(transaction, sceneId),
-    readTombstones: (refs) => readTombstones(transaction, sceneId, refs),
-    writeCommit: (commit) => writeCommit(transaction, sceneId, commit),
+    async readHead(userIds) {
+      const rows = await db
+        .select({ sequence: sceneSyncStates.sequence, userId: memberships.userId, role: memberships.role })
+        .from(scenes)
+        .leftJoin(sceneSyncStates, eq(sceneSyncStates.sceneId, scenes.id))
+        .leftJoin(memberships, and(eq(memberships.sceneId, scenes.id), inArray(memberships.userId, userIds)))
+        .where(and(eq(scenes.id, sceneId), eq(scenes.deleted, false)));
+      if (rows.length === 0) throw new RejectionError('deleted');
+      return {
+        sequence: rows[0].sequence ?? 0,
+        roles: new Map(rows.flatMap(({ userId, role }) => (userId && role ? [[userId, role]] : []))),
+      };
+    },
 
     async readCounter(clientId) {
-      const [counter] = await transaction
+      const [counter] = await db
         .select()
         .from(clientCounters)
         .where(and(eq(clientCounters.sceneId, sceneId), eq(clientCounters.clientId, clientId)));
@@ -57,7 +47,7 @@ function createQueries(
     },
 
     async readNotices(userId) {
-      const rows = await transaction
+      const rows = await db
         .select({ text: notices.text })
         .from(notices)
         .where(and(eq(notices.sceneId, sceneId), eq(notices.userId, userId)))
@@ -66,32 +56,7 @@ function createQueries(
       return rows.map(({ text }) => text);
     },
 
-    async readDisplayNames(userIds) {
-      const rows = await transaction
-        .select({ id: users.id, displayName: users.displayName })
-        .from(users)
-        .where(inArray(users.id, userIds));
-      return new Map(rows.flatMap(({ id, displayName }) => (displayName ? [[id, displayName]] : [])));
-    },
-
-    async readStoragePaths() {
-      const rows = await transaction
-        .select({ storagePath: files.storagePath })
-        .from(files)
-        .where(and(eq(files.sceneId, sceneId), eq(files.kind, 'reference')));
-      return new Set(rows.map(({ storagePath }) => storagePath));
-    },
-  };
-}
-
-export function createPostgresRepository(db: Database): SceneRepository {
-  return {
-    runTransaction: (sceneId, userIds, run) =>
-      db.transaction(async (transaction) =>
-        run({ ...(await lockScene(transaction, sceneId, userIds)), ...createQueries(transaction, sceneId) }),
-      ),
-
-    async deleteNotices(sceneId, userId, throughSequence) {
+    async deleteNotices(userId, throughSequence) {
       await db
         .delete(notices)
         .where(
@@ -101,6 +66,22 @@ export function createPostgresRepository(db: Database): SceneRepository {
             lte(notices.sequence, throughSequence),
           ),
         );
+    },
+
+    async readDisplayNames(userIds) {
+      const rows = await db
+        .select({ id: users.id, displayName: users.displayName })
+        .from(users)
+        .where(inArray(users.id, userIds));
+      return new Map(rows.flatMap(({ id, displayName }) => (displayName ? [[id, displayName]] : [])));
+    },
+
+    async readStoragePaths() {
+      const rows = await db
+        .select({ storagePath: files.storagePath })
+        .from(files)
+        .where(and(eq(files.sceneId, sceneId), eq(files.kind, 'reference')));
+      return new Set(rows.map(({ storagePath }) => storagePath));
     },
   };
 }

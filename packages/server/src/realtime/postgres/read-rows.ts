@@ -1,5 +1,5 @@
 import type { EntityType, SceneSettings } from '@basswood/core/records';
-import { scenes, sceneSyncStates, type Transaction } from '@basswood/db';
+import { scenes, sceneSyncStates, type Database } from '@basswood/db';
 import { applyFields, type Row } from '@basswood/sync/merge';
 import type { Entity, Fields, RecordRef, SceneRecord } from '@basswood/sync/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -12,13 +12,13 @@ function toRecord(entity: Entity, columns: Fields): SceneRecord {
 }
 
 async function readRecordRows(
-  transaction: Transaction,
+  db: Database,
   sceneId: string,
   entity: EntityType,
   filter: SQL,
 ): Promise<Row[]> {
   const table = RECORD_TABLES[entity];
-  const tableRows = await transaction
+  const tableRows = await db
     .select()
     .from(table)
     .where(and(eq(table.sceneId, sceneId), filter))
@@ -38,7 +38,7 @@ async function readRecordRows(
   });
 }
 
-async function readSettingsRow(transaction: Transaction, sceneId: string): Promise<Row> {
+async function readSettingsRow(db: Database, sceneId: string): Promise<Row> {
   const {
     id,
     ownerId,
@@ -52,7 +52,7 @@ async function readSettingsRow(transaction: Transaction, sceneId: string): Promi
     siteOutline,
     sunAreas,
   } = scenes;
-  const [{ record, updatedAt, stamps }] = await transaction
+  const [{ record, updatedAt, stamps }] = await db
     .select({
       record: {
         id,
@@ -83,11 +83,11 @@ async function readSettingsRow(transaction: Transaction, sceneId: string): Promi
   };
 }
 
-export async function readLiveRows(transaction: Transaction, sceneId: string): Promise<Row[]> {
-  let rows = [await readSettingsRow(transaction, sceneId)];
+export async function readLiveRows(db: Database, sceneId: string): Promise<Row[]> {
+  let rows = [await readSettingsRow(db, sceneId)];
   for (const entity of STUDY_ENTITIES) {
     const table = STUDY_TABLES[entity];
-    for (const columns of await transaction.select().from(table).where(eq(table.sceneId, sceneId))) {
+    for (const columns of await db.select().from(table).where(eq(table.sceneId, sceneId))) {
       rows.push({
         entity,
         entityId: sceneId,
@@ -99,15 +99,13 @@ export async function readLiveRows(transaction: Transaction, sceneId: string): P
     }
   }
   for (const entity of RECORD_ENTITIES) {
-    rows = rows.concat(
-      await readRecordRows(transaction, sceneId, entity, eq(RECORD_TABLES[entity].deleted, false)),
-    );
+    rows = rows.concat(await readRecordRows(db, sceneId, entity, eq(RECORD_TABLES[entity].deleted, false)));
   }
   return rows;
 }
 
 export async function readTombstones(
-  transaction: Transaction,
+  db: Database,
   sceneId: string,
   refs: readonly RecordRef[],
 ): Promise<Row[]> {
@@ -118,7 +116,7 @@ export async function readTombstones(
     const table = RECORD_TABLES[entity];
     // One array parameter, because a statement can have at most 65,535 parameters.
     const filter = sql`${table.deleted} and ${table.id} = any(${sql.param(ids)})`;
-    rows = rows.concat(await readRecordRows(transaction, sceneId, entity, filter));
+    rows = rows.concat(await readRecordRows(db, sceneId, entity, filter));
   }
   return rows;
 }

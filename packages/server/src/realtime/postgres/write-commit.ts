@@ -1,10 +1,12 @@
 import type { SceneSettings } from '@basswood/core/records';
-import { clientCounters, notices, scenes, sceneSyncStates, users, type Transaction } from '@basswood/db';
-import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { clientCounters, scenes, type Database } from '@basswood/db';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
 import type { Commit } from '../repository';
 import { RECORD_TABLES, STUDY_TABLES } from './tables';
+
+const dialect = new PgDialect({ casing: 'snake_case' });
 
 /**
  * Returns a builder of upserts into `table`. The rows travel as one JSON parameter, because Drizzle's
@@ -15,7 +17,9 @@ function prepareUpsert(table: PgTable, keyColumns: string): (rows: object[]) => 
   const names = columns.map(([property]) => `"${toSnakeCase(property)}"`);
   const definitions = columns.map(([property, column]) => `"${property}" ${column.getSQLType()}`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
-  const insertClause = sql.raw(`insert into ${getTableName(table)} (${names.join()}) select * from`);
+  const insertClause = sql.raw(
+    `insert into ${getTableName(table)} (${names.join()}) select source.* from guard,`,
+  );
   const conflictClause = sql.raw(
     `as source(${definitions.join()}) on conflict (${keyColumns}) do update set ${assignments.join()}`,
   );
@@ -34,44 +38,33 @@ const ROW_UPSERTS = [
   })),
 ];
 
-function listSceneStatements(
-  transaction: Transaction,
-  sceneId: string,
-  { sequence, modifiedAt, rows }: Commit,
-): SQL[] {
+/**
+ * Locks the scene's row and advances its sequence number. It yields no row, and so cancels every other write,
+ * when the scene is deleted or the commit was built on a stale sequence number or role.
+ */
+function createGuard(sceneId: string, { sequence, roles, rows }: Commit): SQL {
   const settingsRow = rows.find(({ entity }) => entity === 'scene');
-  const syncState = {
-    sequence,
-    ...(settingsRow && { updatedAt: new Date(settingsRow.version), stamps: settingsRow.stamps }),
-  };
-  const statements = [
-    transaction
-      .insert(sceneSyncStates)
-      .values({ sceneId, ...syncState })
-      .onConflictDoUpdate({ target: sceneSyncStates.sceneId, set: syncState })
-      .getSQL(),
-  ];
-  if (settingsRow || modifiedAt !== null) {
-    const updatedAt = modifiedAt === null ? undefined : new Date(modifiedAt);
-    const values = { ...(settingsRow?.record as SceneSettings | undefined), updatedAt };
-    statements.push(transaction.update(scenes).set(values).where(eq(scenes.id, sceneId)).getSQL());
-  }
-  return statements;
+  const settingsAssignments = sql`, updated_at = excluded.updated_at, stamps = excluded.stamps`;
+  return sql`
+    insert into scene_sync_states as state (scene_id, sequence, updated_at, stamps)
+    select id, ${sequence}::bigint, ${new Date(settingsRow?.version ?? 0).toISOString()}::timestamptz,
+      ${JSON.stringify(settingsRow?.stamps ?? {})}::jsonb
+    from scenes
+    where id = ${sceneId} and not deleted and not exists (
+      select from json_each_text(${JSON.stringify(Object.fromEntries(roles))}::json) as expected
+      where expected.value is distinct from
+        (select role from memberships where scene_id = scenes.id and user_id = expected.key)
+    )
+    for no key update
+    on conflict (scene_id) do update set sequence = excluded.sequence ${settingsAssignments.if(settingsRow)}
+    where state.sequence = excluded.sequence - 1
+    returning scene_id`;
 }
 
-/** The join drops a notice to a deleted account, which would violate the foreign key. */
-function insertNotices(sceneId: string, commit: Commit): SQL {
-  return sql`insert into ${notices} (scene_id, user_id, sequence, text)
-    select ${sceneId}, source."userId", ${commit.sequence}::bigint, source.text
-    from json_to_recordset(${JSON.stringify(commit.notices)}::json) as source("userId" text, text text)
-    join ${users} on ${users.id} = source."userId"`;
-}
-
-/** Writes every table in one statement, because each round trip adds to the latency of an edit. */
-export async function writeCommit(transaction: Transaction, sceneId: string, commit: Commit): Promise<void> {
-  const statements = listSceneStatements(transaction, sceneId, commit);
-  for (const { entity, upsert } of ROW_UPSERTS) {
-    const tableRows = commit.rows
+function listWrites(db: Database, sceneId: string, commit: Commit): SQL[] {
+  const { sequence, modifiedAt, rows, counters, notices } = commit;
+  const writes = ROW_UPSERTS.flatMap(({ entity, upsert }) => {
+    const tableRows = rows
       .filter((row) => row.entity === entity)
       .map(({ record, version, isDeleted, stamps }) => ({
         ...record,
@@ -80,12 +73,40 @@ export async function writeCommit(transaction: Transaction, sceneId: string, com
         deleted: isDeleted,
         stamps,
       }));
-    if (tableRows.length > 0) statements.push(upsert(tableRows));
-  }
-  if (commit.counters.length > 0)
-    statements.push(upsertCounters(commit.counters.map((counter) => ({ ...counter, sceneId }))));
-  if (commit.notices.length > 0) statements.push(insertNotices(sceneId, commit));
+    return tableRows.length > 0 ? upsert(tableRows) : [];
+  });
 
-  const clauses = statements.map((statement, index) => sql`${sql.raw(`write_${index}`)} as (${statement})`);
-  await transaction.execute(sql`with ${sql.join(clauses, sql`, `)} select`);
+  const settings = rows.find(({ entity }) => entity === 'scene')?.record as SceneSettings | undefined;
+  if (settings || modifiedAt !== null) {
+    const values = { ...settings, updatedAt: modifiedAt === null ? undefined : new Date(modifiedAt) };
+    writes.push(
+      db
+        .update(scenes)
+        .set(values)
+        .where(sql`id = (select scene_id from guard)`)
+        .getSQL(),
+    );
+  }
+  if (counters.length > 0) writes.push(upsertCounters(counters.map((counter) => ({ ...counter, sceneId }))));
+  if (notices.length > 0) {
+    // The join drops a notice to a deleted account, which would violate the foreign key.
+    writes.push(sql`
+      insert into notices (scene_id, user_id, sequence, text)
+      select guard.scene_id, users.id, ${sequence}::bigint, source.text
+      from guard, json_to_recordset(${JSON.stringify(notices)}::json) as source("userId" text, text text)
+      join users on users.id = source."userId"`);
+  }
+  return writes;
+}
+
+/** The whole transaction is one prepared statement, because each round trip adds to the latency of an edit. */
+export async function writeCommit(db: Database, sceneId: string, commit: Commit): Promise<boolean> {
+  const clauses = [
+    sql`guard as (${createGuard(sceneId, commit)})`,
+    ...listWrites(db, sceneId, commit).map((write, index) => sql`${sql.raw(`write_${index}`)} as (${write})`),
+  ];
+  const query = dialect.sqlToQuery(sql`with ${sql.join(clauses, sql`, `)} select scene_id from guard`);
+  // Drizzle cannot prepare a raw statement, so the driver runs it. Every value is a bound parameter.
+  const guardRows = await db.$client.unsafe(query.sql, query.params as string[], { prepare: true });
+  return guardRows.length > 0;
 }
