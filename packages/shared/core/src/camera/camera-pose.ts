@@ -2,6 +2,7 @@ import {
   addVectors,
   clampValue,
   crossVectors,
+  dotVectors,
   getBoundsCenter,
   interpolatePoints,
   listBoundsCorners,

@@ -77,7 +77,6 @@ export function createSession(
     store.subscribe(requestFrame),
     solids.subscribe(requestFrame),
     camera.subscribe(requestFrame),
-    client.subscribe('presence', requestFrame),
     camera.stopAnimation,
   ];
 

@@ -52,7 +52,7 @@ export interface EditorSession {
   /** Switches this person's option. An editor's choice is saved as what the scene next opens with. */
   switchOption(optionId: string): void;
   pickSurface(optionId: string, ray: Ray): PickResult;
-  /** Needed only after a change outside the document, `store`, `solids`, `camera` and presence. */
+  /** Needed only after a change outside the document, `store`, `solids` and `camera`. */
   requestFrame(): void;
   subscribeToFrameRequests(listener: () => void): () => void;
   dispose(): void;
