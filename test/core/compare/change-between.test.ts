@@ -2,7 +2,7 @@ import { changeBetween, computeChangeRegions, findRegionAnchor } from '@basswood
 import { sumPolygonAreas } from '@basswood/core/convex';
 import { evaluateOption } from '@basswood/core/kernel';
 import type { Volume } from '@basswood/core/records';
-import { completeTask } from '@basswood/core/sun';
+import { completeTask } from '@basswood/core/tasks';
 import { describe, expect, it } from 'vitest';
 import { BUILDINGS, createRandom, createTestVolume } from '../../support/buildings';
 import { measureManifoldChange } from '../../support/manifold-program';

@@ -1,7 +1,7 @@
 import { computeMassing } from '@basswood/core/compare';
 import { evaluateOption } from '@basswood/core/kernel';
 import type { Volume } from '@basswood/core/records';
-import { completeTask } from '@basswood/core/sun';
+import { completeTask } from '@basswood/core/tasks';
 import { describe, expect, it } from 'vitest';
 import { createOffice } from '../../support/buildings';
 import { createBlock, createCut } from '../program/massings';

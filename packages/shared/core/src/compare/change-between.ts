@@ -1,6 +1,6 @@
 import { measureCellVolume, type Cell } from '../convex';
 import type { OptionSolid } from '../kernel';
-import { completeTask, type Task } from '../sun/task';
+import { completeTask, type Task } from '../tasks';
 import { listOperands } from './operands';
 import { computeSolidDifference, type SolidDifference } from './solid-difference';
 import { listVolumeChanges, type VolumeChange } from './volume-changes';

@@ -1,9 +1,16 @@
-import { clipCell, measureCellVolume, sumPolygonAreas, type Cell, type PlanarSurface } from '../convex';
+import {
+  clipCell,
+  measureCellVolume,
+  measurePolygonBox,
+  sumPolygonAreas,
+  type Cell,
+  type PlanarSurface,
+} from '../convex';
 import { subtractFromPolygon, type PlaneList, type Polygon } from '../kernel';
 import { padBox } from '../kernel/geometry/box';
 import { BoxTree } from '../kernel/geometry/box-tree';
 import type { Plane, Vec3 } from '../math';
-import type { Task } from '../sun/task';
+import type { Task } from '../tasks';
 import { sumCellVolumes } from './change-between';
 import type { SolidDifference } from './solid-difference';
 
@@ -52,12 +59,9 @@ function* growRegion(kind: ChangeRegion['kind'], seed: Cell, tree: BoxTree<Cell>
   const cells = new Set([seed]);
   const surfaces = new Map<string, PlanarSurface>();
   for (const cell of cells) {
-    const neighbors = tree
-      .findOverlapping(padBox(cell.box, ADJACENCY_TOLERANCE))
-      .filter((other) => other !== cell);
     for (const { polygon, plane } of cell.faces) {
       let exposed = [polygon];
-      for (const neighbor of neighbors) {
+      for (const neighbor of tree.findOverlapping(padBox(measurePolygonBox(polygon), ADJACENCY_TOLERANCE))) {
         const rest = subtractNeighbor(exposed, plane, neighbor);
         if (!rest) continue;
         exposed = rest;

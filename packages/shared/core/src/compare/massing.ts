@@ -7,7 +7,7 @@ import {
 } from '../kernel';
 import { addVectors, interpolatePoints, offsetPoint, type Vec3 } from '../math';
 import { measureFootprint } from '../program';
-import type { Task } from '../sun/task';
+import type { Task } from '../tasks';
 
 /** A face within 30° of vertical is a wall; a flatter one is a roof or a soffit. */
 const MAX_WALL_NORMAL_Z = 0.5;

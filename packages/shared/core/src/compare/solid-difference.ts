@@ -1,6 +1,6 @@
 import { clipCell, createPlanRectangle, doBoxesShareSpace, extrudePolygon, type Cell } from '../convex';
 import { mergeBoxes } from '../kernel/geometry/box';
-import type { Task } from '../sun/task';
+import type { Task } from '../tasks';
 import { AFTER, BEFORE, BOTH_SIDES, EMPTY_RANK, isSolidRank, type Operand } from './operands';
 
 /** Disjoint convex cells. */

@@ -1,7 +1,7 @@
 import { measurePolygonArea, splitPolygon, type PlaneList, type Polygon } from '../kernel';
-import { createEmptyBox, expandBox, type Box } from '../kernel/geometry/box';
+import { createEmptyBox, type Box } from '../kernel/geometry/box';
 import { crossVectors, type Plane, type Vec3 } from '../math';
-import { listEdgePlanes, movePolygonToHeight, reversePolygon } from './plan-polygons';
+import { listEdgePlanes, measurePolygonBox, movePolygonToHeight, reversePolygon } from './plan-polygons';
 
 /** In metres. A plane that would take a thinner sliver from a cell does not split it. */
 const SPLIT_TOLERANCE = 1e-7;
@@ -29,10 +29,7 @@ export interface Cell {
 
 function createCell(faces: CellFace[]): Cell {
   const box = createEmptyBox();
-  for (const { polygon } of faces) {
-    for (let index = 0; index < polygon.length; index += 3)
-      expandBox(box, polygon[index], polygon[index + 1], polygon[index + 2]);
-  }
+  for (const { polygon } of faces) measurePolygonBox(polygon, box);
   return { faces, box };
 }
 
@@ -78,9 +75,24 @@ function findSide({ faces }: Cell, planes: PlaneList, planeStart: number): 'insi
   return hasOutside ? 'outside' : 'inside';
 }
 
+interface CapCorner {
+  x: number;
+  y: number;
+  z: number;
+  /** About the center of the cap. */
+  angle: number;
+}
+
+function hasCorner(corners: readonly CapCorner[], x: number, y: number, z: number): boolean {
+  for (const corner of corners) {
+    if (Math.abs(corner.x - x) + Math.abs(corner.y - y) + Math.abs(corner.z - z) < CAP_TOLERANCE) return true;
+  }
+  return false;
+}
+
 /** Returns the polygon that closes `faces` on `plane`. It reuses their corners, so the two leave no gap. */
 function createCap(faces: readonly CellFace[], plane: PlaneList): Polygon {
-  const corners: { x: number; y: number; z: number; angle: number }[] = [];
+  const corners: CapCorner[] = [];
   const sum = [0, 0, 0];
   for (const { polygon } of faces) {
     for (let index = 0; index < polygon.length; index += 3) {
@@ -88,13 +100,8 @@ function createCap(faces: readonly CellFace[], plane: PlaneList): Polygon {
       const y = polygon[index + 1];
       const z = polygon[index + 2];
       if (Math.abs(plane[0] * x + plane[1] * y + plane[2] * z - plane[3]) > CAP_TOLERANCE) continue;
-      if (
-        corners.some(
-          (other) => Math.abs(other.x - x) + Math.abs(other.y - y) + Math.abs(other.z - z) < CAP_TOLERANCE,
-        )
-      )
-        continue;
-      corners.push({ x, y, z, angle: 0 });
+      if (hasCorner(corners, x, y, z)) continue;
+      corners.push({ x, y, z, angle: NaN });
       sum[0] += x;
       sum[1] += y;
       sum[2] += z;
@@ -122,8 +129,8 @@ function splitCell(cell: Cell, plane: PlaneList, outsideParts?: Cell[]): Cell {
   for (const face of cell.faces) {
     const inside = splitPolygon(face.polygon, plane, 0, outsidePolygons);
     const outside = outsidePolygons.pop();
-    if (inside) insideFaces.push({ polygon: inside, plane: face.plane });
-    if (outside) outsideFaces.push({ polygon: outside, plane: face.plane });
+    if (inside) insideFaces.push(outside ? { polygon: inside, plane: face.plane } : face);
+    if (outside) outsideFaces.push(inside ? { polygon: outside, plane: face.plane } : face);
   }
   const cap = createCap(insideFaces, plane);
   if (outsideParts) {

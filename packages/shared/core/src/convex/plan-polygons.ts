@@ -51,10 +51,10 @@ export function sumPolygonAreas(polygons: readonly Polygon[]): number {
   return area;
 }
 
-function measurePolygonBox(polygon: Polygon): Box {
-  const box = createEmptyBox();
+/** Returns `box`, expanded to hold `polygon`. */
+export function measurePolygonBox(polygon: Polygon, box = createEmptyBox()): Box {
   for (let index = 0; index < polygon.length; index += 3)
-    expandBox(box, polygon[index], polygon[index + 1], 0);
+    expandBox(box, polygon[index], polygon[index + 1], polygon[index + 2]);
   return box;
 }
 
@@ -121,7 +121,7 @@ export function partitionByItems<Item extends { box: Box }>(
   const result: Partition = { inside: [], outside: [] };
   const stack = polygons.map((polygon) => ({ polygon, items }));
   for (let entry = stack.pop(); entry; entry = stack.pop()) {
-    const box = entry.items.length > 0 ? measurePolygonBox(entry.polygon) : [];
+    const box = measurePolygonBox(entry.polygon);
     const nearItems = entry.items.filter((item) => doBoxesOverlapInPlan(item.box, box));
     let parts: Partition | undefined;
     while (nearItems.length > 0 && !parts?.inside.length)
@@ -131,7 +131,10 @@ export function partitionByItems<Item extends { box: Box }>(
       continue;
     }
     for (const polygon of parts.inside) result.inside.push(polygon);
-    for (const polygon of parts.outside) stack.push({ polygon, items: nearItems });
+    for (const polygon of parts.outside) {
+      if (nearItems.length > 0) stack.push({ polygon, items: nearItems });
+      else result.outside.push(polygon);
+    }
   }
   return result;
 }
@@ -143,6 +146,8 @@ function splitByMask(polygon: Polygon, { planes }: PlanMask): Partition {
 }
 
 /** Divides `polygons` into what any of `masks` covers and the rest. */
-export function partitionPolygons(polygons: readonly Polygon[], masks: readonly PlanMask[]): Partition {
-  return partitionByItems(polygons, masks, splitByMask);
+export function partitionPolygons(polygons: Polygon[], masks: readonly PlanMask[]): Partition {
+  return masks.length > 0
+    ? partitionByItems(polygons, masks, splitByMask)
+    : { inside: [], outside: polygons };
 }

@@ -17,18 +17,31 @@ import {
   type Polygon,
 } from '../kernel';
 import { toBox } from '../kernel/geometry/box';
-import { CONTACT_TOLERANCE } from '../kernel/tolerances';
+import { FLUSH_TOLERANCE, getToleranceScale } from '../kernel/tolerances';
 
 /** In metres: how far inside a volume its floor and its roof are sampled. */
 export const SURFACE_DEPTH = 0.001;
 
 /** A face is vertical or horizontal when the other component of its normal is smaller than this. */
-export const ALIGNMENT_TOLERANCE = 1e-9;
+const ALIGNMENT_TOLERANCE = 1e-9;
 
 /** An add volume with the subtract volumes that remove part of it. Door and window openings are not among them. */
 export interface CutVolume {
   placed: PlacedVolume;
   cuts: readonly PlacedVolume[];
+}
+
+/** True when every horizontal section of the uncut volume is its footprint. */
+export function isUpright({ volume, world }: PlacedVolume): boolean {
+  const isHorizontal = (axisIndex: number): boolean =>
+    Math.abs(world[axisIndex * 4 + 2]) < ALIGNMENT_TOLERANCE;
+  if (isHorizontal(0) && isHorizontal(1)) return true;
+  return !volume.profile && isHorizontal(2) && (isHorizontal(0) || isHorizontal(1));
+}
+
+/** The kernel treats closer faces as flush, and draws no film between them. */
+function getMinThickness({ world }: PlacedVolume): number {
+  return FLUSH_TOLERANCE * getToleranceScale(world);
 }
 
 export function createCutVolume(placed: PlacedVolume, neighbors: readonly PlacedVolume[]): CutVolume {
@@ -77,7 +90,7 @@ export function listShadowMasks(placed: PlacedVolume): PlanMask[] {
 }
 
 /** Divides `polygons` into what the cut volume covers just under its top, and the rest. */
-export function partitionByRoof(polygons: readonly Polygon[], { placed, cuts }: CutVolume): Partition {
+function partitionByRoof(polygons: Polygon[], { placed, cuts }: CutVolume): Partition {
   const z = placed.bounds.max[2] - SURFACE_DEPTH;
   const byVolume = partitionPolygons(polygons, listSectionMasks([placed], z));
   const byCuts = partitionPolygons(byVolume.inside, listSectionMasks(cuts, z));
@@ -92,24 +105,38 @@ function listFilledCells(column: Cell, { placed, cuts }: CutVolume): Cell[] {
     for (const { planes } of getConvexPieces(cut))
       cells = cells.flatMap((cell) => subtractFromCell(cell, planes));
   }
-  return (
-    cells
-      .flatMap((cell) => getConvexPieces(placed).flatMap(({ planes }) => clipCell(cell, planes) ?? []))
-      // The kernel treats faces this close as flush, and draws no film between them.
-      .filter(({ box }) => box[5] - box[2] > CONTACT_TOLERANCE)
-  );
+  return cells
+    .flatMap((cell) => getConvexPieces(placed).flatMap(({ planes }) => clipCell(cell, planes) ?? []))
+    .filter(({ box }) => box[5] - box[2] > getMinThickness(placed));
 }
 
-/** Divides `polygons` into where the cut volume remains anywhere above `z`, and the rest. */
-export function partitionByCover(polygons: readonly Polygon[], cutVolume: CutVolume, z: number): Partition {
-  const partitions = polygons.map((polygon) => {
-    const masks = listFilledCells(extrudePolygon(polygon, z, cutVolume.placed.bounds.max[2]), cutVolume)
-      .flatMap((cell) => cell.faces)
-      .flatMap((face) => (face.plane[2] > ALIGNMENT_TOLERANCE && createPlanMask(face.polygon)) || []);
-    return partitionPolygons([polygon], masks);
-  });
+function partitionByColumn(polygon: Polygon, cutVolume: CutVolume, z: number): Partition {
+  const masks = listFilledCells(extrudePolygon(polygon, z, cutVolume.placed.bounds.max[2]), cutVolume)
+    .flatMap((cell) => cell.faces)
+    .flatMap((face) => (face.plane[2] > ALIGNMENT_TOLERANCE && createPlanMask(face.polygon)) || []);
+  return partitionPolygons([polygon], masks);
+}
+
+export interface CoverPartition extends Partition {
+  /** False when only the cuts that reach the top of the volume were needed. */
+  hasSearchedColumns: boolean;
+}
+
+/**
+ * Divides `polygons` into where the cut volume remains anywhere above `z`, and the rest. Two tests in plan settle
+ * most of it: an upright cut from `z` to the top is open, and a roof covers. Only the remainder is searched in 3D.
+ */
+export function partitionByCover(polygons: Polygon[], cutVolume: CutVolume, z: number): CoverPartition {
+  const { placed, cuts } = cutVolume;
+  const minShaftTop = placed.bounds.max[2] - getMinThickness(placed);
+  const shafts = cuts.filter((cut) => cut.bounds.max[2] >= minShaftTop && isUpright(cut));
+  const byShafts = partitionPolygons(polygons, listSectionMasks(shafts, z));
+  if (byShafts.outside.length === 0) return { inside: [], outside: polygons, hasSearchedColumns: false };
+  const byRoof = partitionByRoof(byShafts.outside, cutVolume);
+  const byColumns = byRoof.outside.map((polygon) => partitionByColumn(polygon, cutVolume, z));
   return {
-    inside: partitions.flatMap(({ inside }) => inside),
-    outside: partitions.flatMap(({ outside }) => outside),
+    inside: byRoof.inside.concat(byColumns.flatMap(({ inside }) => inside)),
+    outside: byShafts.inside.concat(byColumns.flatMap(({ outside }) => outside)),
+    hasSearchedColumns: byColumns.length > 0,
   };
 }

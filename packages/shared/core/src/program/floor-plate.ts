@@ -1,6 +1,7 @@
 import { createPlanRectangle, partitionPolygons, sumPolygonAreas, type PlanMask } from '../convex';
 import { clipPolygon, type PlacedVolume, type Polygon } from '../kernel';
 import {
+  isUpright,
   listSectionMasks,
   partitionByCover,
   partitionByRoof,
@@ -8,7 +9,7 @@ import {
   type CutVolume,
 } from './cut-volume';
 import type { FloorLevels } from './floors';
-import { getUncutFootprint, isUpright } from './ranking';
+import { getUncutFootprint } from './ranking';
 import type { FloorPlate } from './types';
 
 /** In metres. A face that lies at the halfway height, give or take rounding, counts as below it. */
@@ -22,38 +23,37 @@ function listMaskPolygons(masks: readonly PlanMask[]): Polygon[] {
     .filter((polygon) => polygon !== null);
 }
 
-/** Returns the section halfway up a floor, and the parts outside it that have solid underfoot. */
+/** Returns the section at `middle`, and the parts outside it that the uncut volume has at `bottom`. */
 function sliceFloor(
   { placed, cuts }: CutVolume,
   bottom: number,
   middle: number,
-): { section: Polygon[]; openFloor: Polygon[] } {
-  const middleMasks = listSectionMasks([placed], middle);
-  const { inside: cutAway, outside: section } = partitionPolygons(
-    listMaskPolygons(middleMasks),
-    listSectionMasks(cuts, middle),
-  );
-  let openParts = cutAway;
-  if (!isUpright(placed)) {
-    const bottomMasks = listSectionMasks([placed], bottom);
-    const underSlopes = partitionPolygons(listMaskPolygons(bottomMasks), middleMasks).outside;
-    openParts = partitionPolygons(cutAway, bottomMasks).inside.concat(underSlopes);
+): { section: Polygon[]; voids: Polygon[] } {
+  const cutMasks = listSectionMasks(cuts, middle);
+  if (isUpright(placed)) {
+    const { inside: voids, outside: section } = partitionPolygons(
+      getUncutFootprint(placed).polygons,
+      cutMasks,
+    );
+    return { section, voids };
   }
-  if (openParts.length === 0) return { section, openFloor: [] };
-  return { section, openFloor: partitionPolygons(openParts, listSectionMasks(cuts, bottom)).outside };
+  const middleMasks = listSectionMasks([placed], middle);
+  const bottomMasks = listSectionMasks([placed], bottom);
+  const { inside: cutAway, outside: section } = partitionPolygons(listMaskPolygons(middleMasks), cutMasks);
+  const besideSlopes = partitionPolygons(listMaskPolygons(bottomMasks), middleMasks).outside;
+  return { section, voids: partitionPolygons(cutAway, bottomMasks).inside.concat(besideSlopes) };
 }
 
-/** Returns the section halfway up a floor, plus its carved rooms: the open floor that has solid overhead. */
+/** Returns the section halfway up a floor, plus its carved rooms: the voids with solid both underfoot and overhead. */
 function createPlate(cutVolume: CutVolume, levels: FloorLevels): Plate {
+  const bottom = levels.bottom + SURFACE_DEPTH;
   const middle = levels.middle + SECTION_OFFSET;
-  const { section, openFloor } = sliceFloor(cutVolume, levels.bottom + SURFACE_DEPTH, middle);
-  if (openFloor.length === 0) return { polygons: section, dependencyTop: middle };
-  // One more section settles most rooms. Only what it leaves uncovered needs the search in 3D.
-  const { inside: roofed, outside: unroofed } = partitionByRoof(openFloor, cutVolume);
-  return {
-    polygons: section.concat(roofed, partitionByCover(unroofed, cutVolume, middle).inside),
-    dependencyTop: unroofed.length > 0 ? Infinity : middle,
-  };
+  const { section, voids } = sliceFloor(cutVolume, bottom, middle);
+  if (voids.length === 0) return { polygons: section, dependencyTop: middle };
+  const flooredVoids = partitionPolygons(voids, listSectionMasks(cutVolume.cuts, bottom)).outside;
+  if (flooredVoids.length === 0) return { polygons: section, dependencyTop: middle };
+  const { inside: rooms, hasSearchedColumns } = partitionByCover(flooredVoids, cutVolume, middle);
+  return { polygons: section.concat(rooms), dependencyTop: hasSearchedColumns ? Infinity : middle };
 }
 
 /** `earlierVolumes` are the counted neighbors that rank before the volume. */
@@ -63,7 +63,7 @@ export function measureFloorPlate(
   levels: FloorLevels,
 ): FloorPlate {
   const { placed } = cutVolume;
-  const footprint = getUncutFootprint(placed);
+  const footprint = getUncutFootprint(placed).area;
   const uncutArea = isUpright(placed)
     ? footprint
     : sumPolygonAreas(createPlate({ placed, cuts: [] }, levels).polygons);

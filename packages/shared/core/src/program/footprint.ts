@@ -14,7 +14,6 @@ import {
   createCutVolume,
   listShadowMasks,
   partitionByCover,
-  partitionByRoof,
   SURFACE_DEPTH,
   type CutVolume,
 } from './cut-volume';
@@ -37,9 +36,8 @@ function splitByObstacle(solid: OptionSolid, polygon: Polygon, obstacle: Obstacl
     solid.findVolumesInBounds(placed.bounds),
   ));
   if (cutVolume.cuts.length === 0 && placed.bounds.min[2] >= 0) return byShadow;
-  const byRoof = partitionByRoof(byShadow.inside, cutVolume);
-  const byCover = partitionByCover(byRoof.outside, cutVolume, SURFACE_DEPTH);
-  return { inside: byRoof.inside.concat(byCover.inside), outside: byShadow.outside.concat(byCover.outside) };
+  const byCover = partitionByCover(byShadow.inside, cutVolume, SURFACE_DEPTH);
+  return { inside: byCover.inside, outside: byShadow.outside.concat(byCover.outside) };
 }
 
 /** Returns the ground area in m² that the solid above z = 0 covers, seen from above, within `siteOutline` if given. */

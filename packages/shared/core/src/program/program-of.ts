@@ -33,11 +33,11 @@ function measureVolumeArea(
     (levels, index) => reusableFloors[index] ?? measureFloorPlate(cutVolume, earlierVolumes, levels),
   );
   return {
-    ...sumBreakdowns(floors),
     volume: placed.volume,
-    footprint: getUncutFootprint(placed),
+    footprint: getUncutFootprint(placed).area,
     floorCount: floors.length,
     floors,
+    ...sumBreakdowns(floors),
   };
 }
 

@@ -1,45 +1,43 @@
-import { createPlanRectangle, partitionPolygons, sumPolygonAreas } from '../convex';
-import { getConvexPieces, type PlacedVolume } from '../kernel';
+import { createPlanRectangle, movePolygonToHeight, partitionPolygons, sumPolygonAreas } from '../convex';
+import { getConvexPieces, type PlacedVolume, type Polygon } from '../kernel';
 import { toBox } from '../kernel/geometry/box';
 import { getLineageId } from '../records';
-import { ALIGNMENT_TOLERANCE, listShadowMasks } from './cut-volume';
+import { isUpright, listShadowMasks } from './cut-volume';
 
 /** In m². Footprints are ranked in steps of 1 cm², so that rounding error cannot break a tie. */
 const FOOTPRINT_STEP = 1e-4;
 
-const footprints = new WeakMap<PlacedVolume, number>();
-
-/** True when every horizontal section of the uncut volume is its footprint. */
-export function isUpright({ volume, world }: PlacedVolume): boolean {
-  const isHorizontal = (axisIndex: number): boolean =>
-    Math.abs(world[axisIndex * 4 + 2]) < ALIGNMENT_TOLERANCE;
-  if (isHorizontal(0) && isHorizontal(1)) return true;
-  return !volume.profile && isHorizontal(2) && (isHorizontal(0) || isHorizontal(1));
+interface Footprint {
+  polygons: Polygon[];
+  area: number;
 }
 
-function measureUncutFootprint(placed: PlacedVolume): number {
+const footprints = new WeakMap<PlacedVolume, Footprint>();
+
+function listFootprintPolygons(placed: PlacedVolume): Polygon[] {
   if (!isUpright(placed)) {
-    return sumPolygonAreas(
-      partitionPolygons([createPlanRectangle(toBox(placed.bounds))], listShadowMasks(placed)).inside,
-    );
+    return partitionPolygons([createPlanRectangle(toBox(placed.bounds))], listShadowMasks(placed)).inside;
   }
-  let area = 0;
-  for (const { faces, planes } of getConvexPieces(placed)) {
-    area += sumPolygonAreas(faces.filter((_, index) => planes[index * 4 + 2] > 0.5));
-  }
-  return area;
+  return getConvexPieces(placed).map(({ faces, planes }) => {
+    const topIndex = faces.findIndex((_, index) => planes[index * 4 + 2] > 0.5);
+    return movePolygonToHeight(faces[topIndex], 0);
+  });
 }
 
-/** Returns the plan area of the uncut volume. */
-export function getUncutFootprint(placed: PlacedVolume): number {
-  const footprint = footprints.get(placed) ?? measureUncutFootprint(placed);
-  footprints.set(placed, footprint);
+/** Returns the uncut volume as seen from above. */
+export function getUncutFootprint(placed: PlacedVolume): Footprint {
+  let footprint = footprints.get(placed);
+  if (!footprint) {
+    const polygons = listFootprintPolygons(placed);
+    footprint = { polygons, area: sumPolygonAreas(polygons) };
+    footprints.set(placed, footprint);
+  }
   return footprint;
 }
 
 function countFootprintSteps(placed: PlacedVolume): number {
   // Products of typed lengths often fall on a whole or half step. The odd offset keeps them off the boundary.
-  return Math.floor(getUncutFootprint(placed) / FOOTPRINT_STEP + Math.SQRT1_2);
+  return Math.floor(getUncutFootprint(placed).area / FOOTPRINT_STEP + Math.SQRT1_2);
 }
 
 /** Returns whether `a` counts the floor area that it shares with `b`. */

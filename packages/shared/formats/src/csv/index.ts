@@ -1,2 +1,1 @@
 export * from './program-csv';
-export * from './write-csv';
