@@ -9,4 +9,4 @@ export { loadMapContext } from './map/context-service';
 export { describeError, waitForShutdownSignal } from './process';
 export { createScene } from './scenes/create-scene';
 export { startServer, type RunningServer, type ServerOptions } from './server';
-export { systemClock, type Clock, type Services } from './services';
+export { systemClock, type Services } from './services';
