@@ -68,6 +68,7 @@ const floor = createTestVolume({
   position: [0, 0, -SLAB_THICKNESS],
   size: [WIDTH, DEPTH, SLAB_THICKNESS],
   programType: 'Residential',
+  color: COLORS.wood,
 });
 
 function placeComponent(

@@ -58,6 +58,12 @@ describe('room areas', () => {
     expect(listRoomAreas([...createRoomWalls(), column])).toEqual([10.44]);
   });
 
+  it('deducts a stairwell in the floor', () => {
+    const slab = createTestVolume({ kind: 'slab', position: [-0.1, -0.1, -0.3], size: [4.2, 3.2, 0.3] });
+    const stairwell = createCut({ position: [0.1, 0.1, -0.3], size: [2, 1, 0.3] });
+    expect(listRoomAreas([...createRoomWalls(), slab, stairwell])).toEqual([8.64]);
+  });
+
   it('does not deduct furniture', () => {
     const cabinet = createTestVolume({
       componentType: 'furniture-cabinet',
@@ -76,6 +82,15 @@ describe('room areas', () => {
     expect(listRoomAreas(createOfficeFar32(2).volumes, 1.5)).toEqual(
       expectedAreas.map((area) => expect.closeTo(area, 1)),
     );
+  });
+
+  it('places the label beside a bed rather than on it', () => {
+    const bed = createTestVolume({
+      componentType: 'furniture-bed',
+      position: [1.8, 0.8, 0],
+      size: [1.6, 2.1, 0.9],
+    });
+    expect(findRooms(evaluateOption([...createRoomWalls(), bed]), 1.2)[0].labelPoint[0]).toBeLessThan(1.2);
   });
 
   it('places the label of a room around a core outside that core', () => {

@@ -1,10 +1,12 @@
 import { describeSection, formatSectionArea } from '@basswood/core/section';
+import { listContextVolumes } from '@basswood/core/site';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '~/components/IconButton';
 import { Text } from '~/components/Text';
 import { useDocument, useSession } from '~/features/editor/session/hooks';
+import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { useMeasurements, useSectionState } from './hooks';
 import { ScaleBar } from './ScaleBar';
@@ -14,6 +16,7 @@ import { useControlMargins } from './use-control-margins';
 
 /** In metres. A plan height nearer than this to the plane belongs to the storey that is shown. */
 const SAME_STOREY_DISTANCE = 1;
+const MAP_CREDIT_HEIGHT = 26;
 
 interface StoreyButtonProps {
   direction: 'up' | 'down';
@@ -37,9 +40,18 @@ function StoreyButton({ direction, height }: StoreyButtonProps): ReactElement {
 /** Titles a straight-on view, gives its scale and cut area, and steps between storeys. */
 export function DrawingCaption(): ReactElement {
   const { units, northAngle } = useDocument((document) => document.scene);
+  const hasMapCredit = useDocument(listContextVolumes).length > 0;
   const setting = useSectionState(selectSetting);
-  const measurements = useMeasurements(usePane().optionId);
-  const { top, left, right } = useControlMargins();
+  const pane = usePane();
+  const measurements = useMeasurements(pane.optionId);
+  const { top, bottom } = useControlMargins();
+  const { isStacked } = useEditorLayout();
+  const width = useSyncExternalStore(pane.subscribe, () => 2 * pane.getView().center.x);
+  // The top of a Compare pane holds the option's name, and that of an upright phone the rail.
+  const position =
+    pane.role === 'single' && !isStacked
+      ? { top }
+      : { bottom: bottom + (hasMapCredit ? MAP_CREDIT_HEIGHT : 0) };
 
   const planHeights = setting.axis === 'z' ? (measurements?.planHeights ?? []) : [];
   const hasStoreys = planHeights.length > 1;
@@ -47,7 +59,7 @@ export function DrawingCaption(): ReactElement {
   const heightAbove = planHeights.find((height) => height > setting.offset + SAME_STOREY_DISTANCE);
 
   return (
-    <View pointerEvents="box-none" className="absolute items-center" style={{ top, left, right }}>
+    <View pointerEvents="box-none" className="absolute left-0 items-center" style={{ ...position, width }}>
       <View
         className={clsx(
           'flex-row items-center rounded-card border border-hairline bg-card py-1',

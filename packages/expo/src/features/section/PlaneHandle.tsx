@@ -1,7 +1,7 @@
 import type { ViewProjection } from '@basswood/core/camera';
-import { clampValue, interpolatePoints, type Ray, type Vec3 } from '@basswood/core/math';
+import { clampValue, type Ray, type Vec3 } from '@basswood/core/math';
 import { formatOffset, getOffsetDirection, getOffsetRange } from '@basswood/core/section';
-import { findClosestApproach } from '@basswood/core/shapes';
+import { findClosestApproach, getMidpoint, listSegments } from '@basswood/core/shapes';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { useSession, useUnits } from '~/features/editor/session/hooks';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
 import { WorldHandle } from '~/features/editor/viewport/WorldHandle';
+import { useLayout } from '~/lib/use-layout';
 import { listBorderCorners } from '~/three/section/plane-layer';
 import { useModelBounds, usePlaneDrag, useSectionState } from './hooks';
 import { saveSection } from './section-actions';
@@ -23,7 +24,7 @@ const SNAP_RADIUS = 6;
 const HANDLE_REACH = { x: 40, top: 22, bottom: 56 };
 const PILL_OFFSET = { x: 0, y: 42 };
 
-/** Returns the index of the point that is furthest right while clear of the controls, or else nearest the center. */
+/** Returns the index of the point that is furthest to a side, by preference the lower right, and clear of the controls. */
 function chooseHandleIndex(points: Vec3[], view: ViewProjection, margins: EdgeInsets): number {
   const scores = points.map((point) => {
     const { x, y } = view.projectPoint(point) ?? { x: Infinity, y: Infinity };
@@ -32,7 +33,9 @@ function chooseHandleIndex(points: Vec3[], view: ViewProjection, margins: EdgeIn
       x + HANDLE_REACH.x < view.width - margins.right &&
       y - HANDLE_REACH.top > margins.top &&
       y + HANDLE_REACH.bottom < view.height - margins.bottom;
-    return isClear ? x + y : -Math.hypot(x - view.center.x, y - view.center.y);
+    return isClear
+      ? Math.abs(x - view.center.x) + (x + y) / 4
+      : -Math.hypot(x - view.center.x, y - view.center.y);
   });
   return scores.indexOf(Math.max(...scores));
 }
@@ -41,20 +44,21 @@ export function PlaneHandle(): ReactNode {
   const session = useSession();
   const units = useUnits();
   const pane = usePane();
+  const { isWide } = useLayout();
   const setting = useSectionState(selectSetting);
   const bounds = useModelBounds();
   const margins = useControlMargins();
   const dragPlane = usePlaneDrag();
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
 
-  const midpoints = listBorderCorners(setting, bounds).map((corner, index, corners) =>
-    interpolatePoints(corner, corners[(index + 1) % corners.length], 0.5),
-  );
+  const corners = listBorderCorners(setting, bounds);
+  // On a small screen only a corner is far enough from the model not to cover it.
+  const candidates = isWide ? listSegments([...corners, corners[0]]).map(getMidpoint) : corners;
   const index = useSyncExternalStore(
     pane.subscribe,
-    () => draggedIndex ?? chooseHandleIndex(midpoints, pane.getView(), margins),
+    () => draggedIndex ?? chooseHandleIndex(candidates, pane.getView(), margins),
   );
-  const point = midpoints[index];
+  const point = candidates[index];
   const label = `${setting.axis.toUpperCase()} ${formatOffset(setting.offset, units)}`;
 
   function handleDrag(ray: Ray): void {

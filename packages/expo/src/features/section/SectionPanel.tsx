@@ -1,5 +1,4 @@
-import type { Units } from '@basswood/core/records';
-import { formatOffset, formatSectionArea } from '@basswood/core/section';
+import { describeHiddenSide, formatSectionArea } from '@basswood/core/section';
 import { formatNumber } from '@basswood/core/units';
 import { clsx } from 'clsx';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
@@ -17,17 +16,10 @@ import { useMeasurements, useSectionState } from './hooks';
 import { OffsetControl } from './OffsetControl';
 import { RoomTable } from './RoomTable';
 import { setAxis, setStraightOn, updateSection } from './section-actions';
-import { selectSetting, type SectionSetting } from './section-store';
+import { selectSetting } from './section-store';
 import { useSectionTaps } from './use-section-taps';
 
 const AXIS_OPTIONS = (['x', 'y', 'z'] as const).map((value) => ({ value, label: value.toUpperCase() }));
-
-function describeHiddenSide({ enabled, axis, offset, flipped }: SectionSetting, units: Units): string {
-  if (!enabled) return 'The whole model is shown';
-  const position = formatOffset(offset, units);
-  if (axis === 'z') return `Everything ${flipped ? 'below' : 'above'} ${position} is hidden`;
-  return `Everything ${flipped ? 'before' : 'past'} ${position} is hidden`;
-}
 
 function CutArea(): ReactNode {
   const units = useUnits();
@@ -50,7 +42,7 @@ const RoomTables = memo(function RoomTables(): ReactNode {
 
 export function SectionPanel(): ReactElement {
   const session = useSession();
-  const units = useUnits();
+  const { units, northAngle } = useDocument((document) => document.scene);
   const { isWide } = useLayout();
   const setting = useSectionState(selectSetting);
   const isStraightOn = useSectionState((state) => state.isStraightOn);
@@ -80,7 +72,12 @@ export function SectionPanel(): ReactElement {
   );
 
   return (
-    <Panel title="Section" subtitle={describeHiddenSide(setting, units)} icon="flip-vertical" footer={footer}>
+    <Panel
+      title="Section"
+      subtitle={enabled ? describeHiddenSide(setting, units, northAngle) : 'The whole model is shown'}
+      icon="flip-vertical"
+      footer={footer}
+    >
       <PanelSection title={isWide ? 'Axis' : undefined}>
         <SegmentedControl
           label="Axis"

@@ -3,22 +3,25 @@ import type { Vec3 } from '@basswood/core/math';
 
 /** Each label is a native view, so their number is bounded. */
 const MAX_LABEL_COUNT = 40;
+/** The least height of a subject on screen, as a multiple of its label's height. */
+const MIN_SUBJECT_RATIO = 1.4;
 
 export interface LabelBox extends ViewSize {
   point: Vec3;
-  /** The width, in metres, of what the label names. The label is hidden when it would cover all of it. */
+  /** The width, in metres, of the floor that the label names. */
   subjectWidth?: number;
 }
 
 /** Returns the indices of the labels that are in view and overlap no earlier one. */
 export function selectVisibleLabels(labels: readonly LabelBox[], view: ViewProjection): number[] {
   const placed: (ScreenPoint & ViewSize & { index: number })[] = [];
-  for (const [index, { point, width, height, subjectWidth = Infinity }] of labels.entries()) {
+  const foreshortening = Math.abs(Math.sin(view.pose.elevation));
+  for (const [index, { point, width, height, subjectWidth = 0 }] of labels.entries()) {
     if (placed.length === MAX_LABEL_COUNT) break;
     const center = view.projectPoint(point);
     if (!center || center.x < 0 || center.x > view.width || center.y < 0 || center.y > view.height) continue;
-    if (subjectWidth / view.getMetresPerPoint(view.measureDepth(point)) < Math.min(width, 1.2 * height))
-      continue;
+    const subjectSize = subjectWidth / view.getMetresPerPoint(view.measureDepth(point));
+    if (subjectWidth > 0 && subjectSize * foreshortening < MIN_SUBJECT_RATIO * height) continue;
     const overlapsEarlierLabel = placed.some(
       (other) =>
         Math.abs(other.x - center.x) < (other.width + width) / 2 &&

@@ -6,32 +6,23 @@ import { usePane } from '~/features/editor/viewport/use-pane';
 
 const GAP = 8;
 const RAIL_WIDTH = SIZES.touchTarget + GAP;
-/** The tool dock with its hint. */
-const DOCK_HEIGHT = 130;
+/** The tool dock, with the hint and the buttons above it. */
+const DOCK_HEIGHT = 145;
 
 /** Returns how far the editor's controls reach into this pane from each edge. */
 export function useControlMargins(): EdgeInsets {
   const { role } = usePane();
-  const { isWide, isStacked, margins, titleBottom, contentTop, sheetHeight } = useEditorLayout();
+  const { isStacked, margins, contentTop, sheetHeight } = useEditorLayout();
   const hasPanel = useEditorState((state) => state.panel !== null);
-  const dockHeight = role === 'single' ? DOCK_HEIGHT : 0;
+  const bottom = role === 'single' ? margins.bottom + DOCK_HEIGHT + GAP : GAP;
 
-  if (!isStacked) {
-    const sideWidth = hasPanel && role !== 'before' ? SIZES.panelWidth : RAIL_WIDTH;
+  if (isStacked) {
     return {
-      top: contentTop,
-      right: margins.right + sideWidth,
-      bottom: margins.bottom + dockHeight,
-      left: margins.left + RAIL_WIDTH,
+      ...margins,
+      top: role === 'after' ? GAP : contentTop,
+      bottom: hasPanel && role === 'single' ? sheetHeight + GAP : bottom,
     };
   }
-  // A sheet hides the option pills, the rail and the dock.
-  const barBottom = hasPanel ? titleBottom + GAP : contentTop;
-  const sideWidth = hasPanel || role !== 'single' ? 0 : RAIL_WIDTH;
-  return {
-    top: role === 'after' ? GAP : barBottom,
-    right: margins.right + sideWidth,
-    bottom: hasPanel && role === 'single' ? sheetHeight : dockHeight,
-    left: margins.left + sideWidth,
-  };
+  const sideWidth = hasPanel && role !== 'before' ? SIZES.panelWidth : RAIL_WIDTH;
+  return { top: contentTop, right: margins.right + sideWidth, bottom, left: margins.left + RAIL_WIDTH };
 }

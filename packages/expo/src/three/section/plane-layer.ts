@@ -15,7 +15,7 @@ import { createPointMarks } from '../point-marks';
 import type { Frame, ViewportLayer } from '../types';
 import { createWideLines, listPolylineSegments } from '../wide-lines';
 
-const MARGIN_RATIO = 0.1;
+const MARGIN_RATIO = 0.13;
 
 export interface PlaneGuides {
   placement: SectionPlacement;
@@ -37,8 +37,7 @@ export function listBorderCorners(placement: SectionPlacement, bounds: Bounds): 
 /** Draws the amber border of the plane, or the level lines of a straight-on section. */
 export function createPlaneLayer(getGuides: (optionId: string) => PlaneGuides | null): ViewportLayer {
   const border = createWideLines({ color: COLORS.amber, width: 2 });
-  const cornerCasings = createPointMarks({ color: COLORS.ink, diameter: 10, isSquare: true, renderOrder: 2 });
-  const cornerMarks = createPointMarks({ color: COLORS.card, diameter: 7, isSquare: true, renderOrder: 3 });
+  const cornerMarks = createPointMarks({ color: COLORS.card, diameter: 11, isSquare: true, renderOrder: 2 });
   const levelLines = createWideLines({
     color: COLORS.muted,
     width: 1,
@@ -46,7 +45,7 @@ export function createPlaneLayer(getGuides: (optionId: string) => PlaneGuides | 
     dashLength: 6,
     depthTest: false,
   });
-  const object = new Group().add(border.object, cornerCasings.object, cornerMarks.object, levelLines.object);
+  const object = new Group().add(border.object, cornerMarks.object, levelLines.object);
   let previousGuides: PlaneGuides | null = null;
 
   function update({ optionId }: Frame): void {
@@ -59,7 +58,6 @@ export function createPlaneLayer(getGuides: (optionId: string) => PlaneGuides | 
     const [left, right] = corners;
     const visibleCorners = guides.levels ? [] : corners;
     border.setSegments(listPolylineSegments(visibleCorners, true));
-    cornerCasings.setPoints(visibleCorners);
     cornerMarks.setPoints(visibleCorners);
     const levels = guides.placement.axis === 'z' ? [] : (guides.levels ?? []);
     levelLines.setSegments(levels.flatMap((level) => [left[0], left[1], level, right[0], right[1], level]));

@@ -1,4 +1,4 @@
-import { toDegrees } from '../math';
+import { scaleVector, toDegrees, type Vec3 } from '../math';
 import type { Units } from '../records';
 import { formatArea, formatLength, formatNumber, METRES_PER_UNIT } from '../units';
 import { getSectionFrame, type SectionPlacement } from './placement';
@@ -54,12 +54,24 @@ export function formatLevel(height: number, units: Units): string {
   return height > 0 ? `+${text}` : text;
 }
 
+function getCompassPoint([x, y]: Vec3, northAngle: number): string {
+  const bearing = toDegrees(Math.atan2(x, y)) - northAngle;
+  return COMPASS_POINTS.at(Math.round(bearing / 45) % COMPASS_POINTS.length)!;
+}
+
+export function describeHiddenSide(placement: SectionPlacement, units: Units, northAngle: number): string {
+  const verticalSide = placement.flipped ? 'below' : 'above';
+  const side =
+    placement.axis === 'z'
+      ? verticalSide
+      : `${getCompassPoint(getSectionFrame(placement).normal, northAngle)} of`;
+  return `Everything ${side} ${formatOffset(placement.offset, units)} is hidden`;
+}
+
 /** Returns a drawing's title, such as "Plan at 1.20 m" or "Section at Y 4.00 m, looking north". */
 export function describeSection(placement: SectionPlacement, units: Units, northAngle: number): string {
   const offset = formatOffset(placement.offset, units);
   if (placement.axis === 'z') return `${placement.flipped ? 'Ceiling plan' : 'Plan'} at ${offset}`;
-  const { normal } = getSectionFrame(placement);
-  const bearing = toDegrees(Math.atan2(-normal[0], -normal[1])) - northAngle;
-  const compassPoint = COMPASS_POINTS.at(Math.round(bearing / 45) % COMPASS_POINTS.length);
+  const compassPoint = getCompassPoint(scaleVector(getSectionFrame(placement).normal, -1), northAngle);
   return `Section at ${placement.axis.toUpperCase()} ${offset}, looking ${compassPoint}`;
 }

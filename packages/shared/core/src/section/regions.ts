@@ -54,6 +54,11 @@ export function nestLoops(loops: readonly Ring[]): Region[] {
   return regions;
 }
 
+/** Returns the holes of `regions`, with the regions that stand in each one as its own holes. */
+export function listEnclosedVoids(regions: readonly Region[]): Region[] {
+  return nestLoops(regions.flatMap(listRegionRings).map((ring) => [...ring].reverse()));
+}
+
 /** Merges coplanar `polygons`, which may form T-junctions but must not overlap, into regions with holes. */
 export function traceRegions(polygons: readonly PlanarPolygon[], frame: PlaneFrame): Region[] {
   return nestLoops(chainLoops(traceOutline(polygons, frame)));

@@ -1,4 +1,4 @@
-import { FillRule, intersectD, unionD, type PathsD } from 'clipper2-ts';
+import { differenceD, FillRule, intersectD, unionD, type PathsD } from 'clipper2-ts';
 import type { Ring } from '../math';
 import { listExtentCorners, type Extent } from './plane-frame';
 import { listRegionRings, nestLoops, type Region } from './regions';
@@ -15,6 +15,11 @@ function toRegions(paths: PathsD): Region[] {
 
 export function uniteRegions(regions: readonly Region[]): Region[] {
   return toRegions(unionD(toPaths(regions.flatMap(listRegionRings)), FillRule.NonZero, DECIMAL_PLACES));
+}
+
+export function subtractRegions(regions: readonly Region[], removed: readonly Region[]): Region[] {
+  const [subject, clip] = [regions, removed].map((operand) => toPaths(operand.flatMap(listRegionRings)));
+  return toRegions(differenceD(subject, clip, FillRule.NonZero, DECIMAL_PLACES));
 }
 
 export function cropRegions(regions: readonly Region[], extent: Extent): Region[] {

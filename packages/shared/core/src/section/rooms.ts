@@ -3,15 +3,16 @@ import type { OptionSolid } from '../kernel';
 import { computeBounds, findClosestRingPoint, measureSignedArea, type Vec2, type Vec3 } from '../math';
 import { isSolidVolume, type RoomName } from '../records';
 import { listRings, placeRing } from '../shapes';
+import { MAX_ROOM_HEIGHT, subtractFloorVoids } from './floor-voids';
 import { findOpeningIds, findVolumesAtHeight } from './openings';
 import { getSectionFrame, PLAN_CUT_HEIGHT } from './placement';
 import { computeExtent } from './plane-frame';
 import {
   createRegionLookup,
   isPointInRegion,
+  listEnclosedVoids,
   listRegionRings,
   measureRegionArea,
-  nestLoops,
   traceRegions,
   type Region,
 } from './regions';
@@ -20,8 +21,6 @@ import { isOfFamily, isWallLike } from './volume-roles';
 
 /** In m². A smaller void is a duct or a cavity. */
 const MIN_ROOM_AREA = 0.5;
-/** In metres: how far above or below a point its room can extend. */
-const MAX_ROOM_HEIGHT = 30;
 const CONTACT_MARGIN = 0.01;
 const MIN_LABEL_CLEARANCE = 0.6;
 
@@ -37,8 +36,8 @@ export interface Room extends Region {
   names: RoomName[];
 }
 
-/** Returns the voids that walls and columns enclose at `height`, with every opening closed. */
-function findEnclosedVoids(solid: OptionSolid, height: number): Region[] {
+/** Returns the spaces that walls and columns enclose at `height`, with every opening closed. */
+function findEnclosedSpaces(solid: OptionSolid, height: number): Region[] {
   const frame = getSectionFrame({ axis: 'z', offset: height });
   const fills = solid.slice(frame, { excludeIds: findOpeningIds(solid, height) });
   const walls = traceRegions(
@@ -52,7 +51,7 @@ function findEnclosedVoids(solid: OptionSolid, height: number): Region[] {
     )
     .flatMap((fill) => traceRegions([fill], frame));
   const structure = columns.length > 0 ? uniteRegions([...walls, ...columns]) : walls;
-  return nestLoops(structure.flatMap(listRegionRings).map((ring) => [...ring].reverse()));
+  return listEnclosedVoids(structure);
 }
 
 /** True when a floor or a roof lies between `point` and `height`. Furniture and stairs do not count. */
@@ -107,7 +106,7 @@ function createRoom(solid: OptionSolid, region: Region, height: number): Room {
 
 /** Returns the rooms of the plan at `height`, largest first. */
 export function findRooms(solid: OptionSolid, height: number, roomNames: readonly RoomName[] = []): Room[] {
-  const rooms = findEnclosedVoids(solid, height)
+  const rooms = subtractFloorVoids(solid, findEnclosedSpaces(solid, height), height)
     .filter((region) => measureRegionArea(region) >= MIN_ROOM_AREA)
     .map((region) => createRoom(solid, region, height))
     .filter((room) => hasWallOrRoof(solid, room))
