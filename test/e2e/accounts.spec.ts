@@ -83,8 +83,22 @@ test('reload and Back keep the place', async ({ page, server, createUser }) => {
   await expect(page).toHaveTitle('Reed Bay sauna · Basswood');
 
   await page.goBack();
-  await expect(page.getByRole('button', { name: 'Reed Bay sauna, Updated just now, Owner' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reed Bay sauna Updated just now Owner' })).toBeVisible();
   await expect(page).toHaveTitle('Scenes · Basswood');
+});
+
+test('leaving a scene that a link opened leads to Scenes', async ({
+  page,
+  server,
+  createUser,
+  openEditor,
+}) => {
+  const user = await createUser('Mirel');
+  await openEditor(user, (await server.seedScene(user, { name: 'Linden Yard' })).sceneId);
+  await pressControl(page, 'Back to scenes');
+
+  await expect(page.getByRole('heading', { name: 'Scenes' })).toBeVisible();
+  await expect(page).toHaveURL(`${server.url}/`);
 });
 
 test('after a crash, a new empty scene is offered in place of the last one', async ({

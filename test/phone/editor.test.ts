@@ -3,13 +3,13 @@ import { createTestVolume } from '../support/buildings';
 import {
   createUser,
   enterText,
-  expectOpenScene,
   expectText,
   launchApp,
   pressControl,
   selectMenuItem,
   server,
 } from './support/app';
+import { expectOpenScene, launchEditor } from './support/editor';
 
 const PANEL_NAMES = ['Options', 'Volumes', 'Map context', 'Sun study', 'Section', 'Program'];
 
@@ -38,7 +38,7 @@ test.each(PANEL_NAMES)('the %s panel mounts', async (panelName) => {
     name: 'Linden Yard',
     options: [{ name: 'A', volumes }],
   });
-  await launchApp({ user, url: `basswood://scenes/${sceneId}` });
+  await launchEditor(user, sceneId);
   await selectMenuItem('Scene menu', panelName);
 
   expect(await screen.findByRole('heading', { name: panelName })).toBeOnTheScreen();

@@ -15,6 +15,11 @@ const UNTRANSPILED_PACKAGES = [
   'jose',
   'three',
   'earcut',
+  'flatbush',
+  'flatqueue',
+  'polylabel',
+  'tinyqueue',
+  'uuid',
   'clipper2-ts',
 ];
 
@@ -27,6 +32,7 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     ...preset,
     rootDir: ROOT_DIRECTORY,
     roots: ['<rootDir>/test/phone'],
+    modulePaths: ['<rootDir>/packages/expo/node_modules'],
     testEnvironment: '<rootDir>/test/phone/support/environment.mjs',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/phone/support/native-modules.cjs'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/reset-device.ts'],

@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createUser, expectText, launchApp, pressControl, selectMenuItem, server } from './support/app';
+import { createUser, expectText, pressControl, selectMenuItem, server } from './support/app';
+import { launchEditor } from './support/editor';
 
 async function openShare(role: 'owner' | 'viewer' = 'owner') {
   const users = { owner: await createUser('Mirel'), viewer: await createUser('Ilona') };
   const { sceneId, inviteCode } = await server.seedScene(users.owner, { name: 'Linden Yard' });
   await server.addMember(sceneId, users.viewer, 'viewer');
-  await launchApp({ user: users[role], url: `basswood://scenes/${sceneId}` });
+  await launchEditor(users[role], sceneId);
   await selectMenuItem('Scene menu', 'Share');
   await expectText('People · 2');
   return { inviteCode, fetchSharing: () => users.owner.trpc.members.list.query({ sceneId }) };
@@ -31,7 +32,7 @@ test('the owner sets the role for new joiners', async () => {
 
 test('the owner makes a viewer an editor', async () => {
   await openShare();
-  await selectMenuItem('Role of Ilona: Viewer', 'Editor');
+  await selectMenuItem('Role of Ilona: Viewer', /^Editor/);
 
   expect(await screen.findByRole('button', { name: 'Role of Ilona: Editor' })).toBeOnTheScreen();
 });

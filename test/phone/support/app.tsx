@@ -37,7 +37,7 @@ export async function enterText(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-export async function selectMenuItem(triggerName: string | RegExp, itemName: string) {
+export async function selectMenuItem(triggerName: string | RegExp, itemName: string | RegExp) {
   await pressControl(triggerName);
   const menuModal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible)!;
   await pressControl(itemName, 'menuitem');
@@ -47,9 +47,4 @@ export async function selectMenuItem(triggerName: string | RegExp, itemName: str
 
 export function expectText(text: string | RegExp) {
   return waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
-}
-
-export async function expectOpenScene(name: string) {
-  expect(await screen.findByRole('button', { name: 'Scene menu' })).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 }

@@ -35,7 +35,7 @@ export function Dialog({
       <View className="flex-1 bg-ink/40">
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
-            className="flex-1 items-center justify-center px-gutter"
+            className="flex-1 items-center justify-center px-7"
             style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
           >
             <View

@@ -41,7 +41,10 @@ export function InputWell({
         placeholderTextColor={COLORS.muted}
         cursorColor={COLORS.ink}
         disableFullscreenUI
-        className={clsx('-my-0.5 w-0 grow self-stretch p-0 font-bold text-[15px] text-ink', inputClassName)}
+        className={clsx(
+          '-my-0.5 w-0 grow self-stretch p-0 font-bold text-[15px] text-ink web:placeholder:font-regular',
+          inputClassName,
+        )}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

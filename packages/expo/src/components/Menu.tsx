@@ -98,7 +98,7 @@ function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): Re
       {item.hasDividerAbove && <View className="mx-2.5 my-1 h-px bg-hairline" />}
       <Pressable
         role="menuitem"
-        aria-label={item.label}
+        aria-label={item.detail ? `${item.label}, ${item.detail}` : item.label}
         aria-current={item.isSelected}
         accessibilityState={{ selected: item.isSelected }}
         disabled={item.isDisabled}

@@ -9,7 +9,7 @@ const SHAPE_CLASSES = { pill: 'rounded-full', card: 'rounded-card' };
 
 const FILL_CLASSES = {
   card: { face: 'bg-card web:hover:bg-paper', shadow: 'bg-ink' },
-  ink: { face: 'bg-ink web:hover:brightness-[1.8]', shadow: 'bg-plasterEdge' },
+  ink: { face: 'bg-ink web:hover:bg-ink/85', shadow: 'bg-plasterEdge' },
   amber: { face: 'bg-amber web:hover:brightness-105', shadow: 'bg-ink' },
 };
 

@@ -21,8 +21,7 @@ export function RootNavigator(): ReactElement {
       theme={THEME}
       linking={linking}
       documentTitle={{
-        formatter: (options, route) =>
-          `${isSignedIn ? (options?.title ?? route?.name) : 'Sign in'} · Basswood`,
+        formatter: (options) => `${isSignedIn ? (options?.title ?? 'Scenes') : 'Sign in'} · Basswood`,
       }}
     >
       <Stack.Navigator
@@ -33,7 +32,7 @@ export function RootNavigator(): ReactElement {
           </ErrorBoundary>
         )}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: 'Scenes' }} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Join a scene' }} />
         {/* A swipe from the edge orbits the model, so it must not also leave the editor. */}
         <Stack.Screen

@@ -19,8 +19,8 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Scenes" component={ScenesScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Scenes" component={ScenesScreen} options={{ title: 'Scenes' }} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
     </Tabs.Navigator>
   );
 }

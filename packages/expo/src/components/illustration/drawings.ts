@@ -74,7 +74,7 @@ export const DRAWINGS = {
     isGhost: false,
   },
   emptySite: {
-    viewBox: '-22 -37 128 60',
+    viewBox: '-22 -40 128 62',
     faces: createBoxFaces(firstBlock),
     shadow: '',
     people: [],

@@ -25,13 +25,7 @@ export function NewSceneDialog({ onCreated, onClose }: NewSceneDialogProps): Rea
   }
 
   return (
-    <NameDialog
-      title="New scene"
-      placeholder="Such as Harbour site"
-      confirmLabel="Create"
-      onSubmit={createScene}
-      onClose={onClose}
-    >
+    <NameDialog title="New scene" confirmLabel="Create" onSubmit={createScene} onClose={onClose}>
       <View className="gap-1.5">
         <Text variant="label">Units</Text>
         <UnitsControl value={units} onChange={setUnits} />

@@ -48,12 +48,7 @@ export const SceneCard = memo(function SceneCard({ scene, now, onAction }: Scene
 
   return (
     <View>
-      <RaisedSurface
-        shape="card"
-        aria-label={`${scene.name}, ${updatedText}, ${ROLE_LABELS[scene.role]}`}
-        contentClassName="overflow-hidden"
-        onPress={openScene}
-      >
+      <RaisedSurface shape="card" contentClassName="overflow-hidden" onPress={openScene}>
         <View className="h-[140px] border-b border-hairline bg-paper lg:h-44">
           {scene.thumbnailPath === null ? (
             <ModelIllustration name="emptySite" className="flex-1" />

@@ -18,6 +18,8 @@ import { sceneListQueryOptions } from './scene-list';
 import { SceneBrowser } from './SceneBrowser';
 
 const MAX_CONTENT_WIDTH = 1200;
+/** Below this content width, the header fits in one row only without the button's icon. */
+const MIN_WIDTH_FOR_ICON = 345;
 
 export function ScenesScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -52,7 +54,7 @@ export function ScenesScreen(): ReactElement {
   return (
     <View role="main" className="flex-1" style={{ paddingTop: insets.top }}>
       <View className="gap-3 self-center pb-2 pt-3 lg:pb-4 lg:pt-8" style={{ width: contentWidth }}>
-        <View className="min-h-touch flex-row flex-wrap items-center gap-2 lg:gap-3">
+        <View className="min-h-touch flex-row flex-wrap content-center items-center gap-2 lg:gap-3">
           {isWide && <Logo size={40} />}
           <Text role="heading" variant="title" className="grow">
             Scenes
@@ -62,7 +64,7 @@ export function ScenesScreen(): ReactElement {
               <Button label="Join with code" size={buttonSize} onPress={openJoin} />
               <Button
                 label="New scene"
-                icon="plus"
+                icon={contentWidth >= MIN_WIDTH_FOR_ICON ? 'plus' : undefined}
                 variant="primary"
                 size={buttonSize}
                 onPress={startCreating}
