@@ -55,7 +55,7 @@ export class EditorDriver {
   }
 
   async waitUntilOpen(): Promise<void> {
-    await expect(this.getPane()).toBeVisible({ timeout: 60_000 });
+    await expect(this.getPane()).toBeVisible({ timeout: 30_000 });
     await this.waitForFrame();
     await expect(this.page.getByRole('progressbar', { name: 'Building the model' })).toHaveCount(0, {
       timeout: 60_000,

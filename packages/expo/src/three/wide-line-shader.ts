@@ -3,6 +3,7 @@ export const WIDE_LINE_VERTEX_SHADER = /* glsl */ `
   #include <clipping_planes_pars_vertex>
   uniform vec2 viewportSize;
   uniform float lineWidth;
+  uniform float depthOffset;
   attribute vec3 oppositePosition;
   // x: the side of the line, -1 or 1. y: 0 at the segment's start and 1 at its end.
   attribute vec2 corner;
@@ -22,10 +23,10 @@ export const WIDE_LINE_VERTEX_SHADER = /* glsl */ `
     #include <clipping_planes_vertex>
     vec4 clipOpposite = projectionMatrix * trimToNearPlane(viewOpposite, viewPosition);
 
-    // Moves the line toward the eye by its own width, so that the face under it does not hide half of it.
+    // Moves the line toward the eye, so that the face under it does not hide half of it.
     float metresPerPoint = 2.0 * (projectionMatrix * mvPosition).w / (projectionMatrix[1][1] * viewportSize.y);
     vec3 towardEye = isPerspectiveMatrix(projectionMatrix) ? -normalize(mvPosition.xyz) : vec3(0.0, 0.0, 1.0);
-    gl_Position = projectionMatrix * vec4(mvPosition.xyz + towardEye * metresPerPoint * lineWidth * 1.5, 1.0);
+    gl_Position = projectionMatrix * vec4(mvPosition.xyz + towardEye * metresPerPoint * depthOffset, 1.0);
 
     vec2 screenDelta = (clipOpposite.xy / clipOpposite.w - gl_Position.xy / gl_Position.w) * viewportSize * 0.5;
     vec2 direction = screenDelta / max(length(screenDelta), 1e-6);

@@ -20,6 +20,8 @@ export interface WideLineOptions {
   opacity?: number;
   /** In layout points. Zero draws a solid line. */
   dashLength?: number;
+  /** How far the lines move toward the eye, in layout points. Defaults to 1.5 times `width`. */
+  depthOffset?: number;
   /** False draws the lines through the model. */
   depthTest?: boolean;
   /** Lines write no depth, so a higher order draws over a lower one. */
@@ -74,6 +76,7 @@ export function createWideLines(options: WideLineOptions): WideLines {
       viewportSize: { value: viewportSize },
       lineColor: { value: createShaderColor(options.color) },
       lineWidth: { value: options.width },
+      depthOffset: { value: options.depthOffset ?? 1.5 * options.width },
       lineOpacity: { value: options.opacity ?? 1 },
       dashLength: { value: options.dashLength ?? 0 },
     },

@@ -1,7 +1,8 @@
+import { clsx } from 'clsx';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector, type ManualGesture } from 'react-native-gesture-handler';
-import { useSession } from '../session/hooks';
+import { useEditorState, useSession } from '../session/hooks';
 import { usePaneController } from '../viewport/use-pane';
 import { createCameraControls } from './camera-controls';
 import { attachMouseInput, isMouseEvent } from './mouse-input';
@@ -24,6 +25,7 @@ function createTouchGesture(tracker: TouchTracker): ManualGesture {
 export function InputSurface(): ReactNode {
   const session = useSession();
   const pane = usePaneController();
+  const hasTool = useEditorState((state) => state.tool !== null);
   const viewRef = useRef<View>(null);
   const cameraControls = useMemo(() => createCameraControls(session, pane), [session, pane]);
   const primaryPointer = useMemo(
@@ -41,7 +43,13 @@ export function InputSurface(): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={viewRef} collapsable={false} role="img" aria-label="3D model" className="absolute inset-0" />
+      <View
+        ref={viewRef}
+        collapsable={false}
+        role="img"
+        aria-label="3D model"
+        className={clsx('absolute inset-0', hasTool && 'web:cursor-crosshair')}
+      />
     </GestureDetector>
   );
 }

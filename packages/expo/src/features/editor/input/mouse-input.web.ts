@@ -83,6 +83,9 @@ export function attachMouseInput(
   element.addEventListener('pointerleave', handlePointerLeave, options);
   element.addEventListener('pointercancel', primaryPointer.cancel, options);
   element.addEventListener('wheel', handleWheel, options);
-  element.addEventListener('contextmenu', (event) => event.preventDefault(), options);
+  // A browser would otherwise swallow the tap that follows a fling, and click whatever appears under a finger.
+  for (const type of ['contextmenu', 'touchmove', 'touchend']) {
+    element.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
+  }
   return () => abortController.abort();
 }

@@ -11,6 +11,8 @@ export interface OpenScene {
   /** Null until the scene has loaded. */
   session: EditorSession | null;
   retryConnection?(): void;
+  /** Thrown while the session was being created. */
+  error?: unknown;
 }
 
 function openScene(
@@ -35,7 +37,11 @@ function openScene(
       if (phase === scene.phase) return;
       // Recorded first, because attaching a feature can emit another status.
       scene = { ...scene, phase, retryConnection: () => client.retryConnection() };
-      if (phase === 'open') scene.session ??= startSession();
+      try {
+        if (phase === 'open') scene.session ??= startSession();
+      } catch (error) {
+        scene.error = error;
+      }
       onChange(scene);
     }
 
@@ -54,5 +60,7 @@ function openScene(
 export function useOpenScene(sceneId: string, userId: string, features: readonly EditorFeature[]): OpenScene {
   const [scene, setScene] = useState<OpenScene>({ phase: 'loading', session: null });
   useEffect(() => openScene(sceneId, userId, features, setScene), [sceneId, userId, features]);
+  // Only an error thrown during rendering reaches the error boundary.
+  if (scene.error) throw scene.error;
   return scene;
 }

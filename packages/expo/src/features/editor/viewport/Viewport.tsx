@@ -8,13 +8,18 @@ import { ViewportPane } from './ViewportPane';
 
 /** One pane, or Compare's two. Each has its own GL context, because scissoring is unreliable on phones. */
 export function Viewport(): ReactElement {
-  const { isStacked } = useEditorLayout();
+  const { isStacked, contentTop } = useEditorLayout();
   const isComparing = useEditorState((state) => state.comparison !== null);
   const maximizedPane = useEditorState((state) => state.comparison?.maximizedPane ?? null);
   const roles: PaneRole[] = isComparing ? ['before', 'after'] : ['single'];
+  // The top bar would cover a third of the upper of two stacked panes.
+  const top = isStacked && isComparing && !maximizedPane ? contentTop : 0;
 
   return (
-    <View className={clsx('absolute inset-0 gap-0.5 bg-ink', !isStacked && 'flex-row')}>
+    <View
+      className={clsx('absolute inset-x-0 bottom-0 gap-0.5 bg-ink', !isStacked && 'flex-row')}
+      style={{ top }}
+    >
       {roles.map((role) => {
         // A covered pane stays mounted, so that flipping between the two uploads nothing.
         const isCovered = maximizedPane !== null && maximizedPane !== role;
