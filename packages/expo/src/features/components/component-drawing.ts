@@ -10,7 +10,7 @@ import {
   type Bounds,
   type Vec3,
 } from '@basswood/core/math';
-import type { ComponentType } from '@basswood/core/records';
+import type { ComponentType, Dimensions } from '@basswood/core/records';
 import { CONTACT_TOLERANCE, placeRing } from '@basswood/core/shapes';
 import { projectPoint, traceLine } from '~/components/illustration/axonometric';
 
@@ -46,6 +46,12 @@ const TOWARD_VIEWER = crossVectors(SCREEN_DOWN, SCREEN_RIGHT);
 /** Path data has two decimals, so metres are scaled up. */
 const DRAWING_SCALE = 100;
 const MARGIN_RATIO = 1.08;
+/** At their default sizes, the lines of these would merge in a small picture. */
+const PICTURE_DIMENSIONS: Partial<Record<ComponentType, Dimensions>> = {
+  stair: { x: 0.9, y: 1.3, z: 0.95 },
+  column: { x: 0.5, y: 0.5, z: 2.2 },
+  'column-round': { x: 0.7, y: 0.7, z: 2.2 },
+};
 
 function scalePoint([x, y, z]: Vec3): Vec3 {
   return [x * DRAWING_SCALE, y * DRAWING_SCALE, z * DRAWING_SCALE];
@@ -89,7 +95,10 @@ function sortBackToFront(parts: DrawnPart[]): DrawnPart[] {
 
 /** Draws a component from the same parts that the model uses, so the picture is what gets placed. */
 export function drawComponent(componentType: ComponentType): ComponentDrawing {
-  const parts = buildComponentParts({ componentType, dims: getDefaultDimensions(componentType) });
+  const parts = buildComponentParts({
+    componentType,
+    dims: PICTURE_DIMENSIONS[componentType] ?? getDefaultDimensions(componentType),
+  });
   const projected = parts
     .flatMap(({ transform, profile, height }) => [0, height].flatMap((z) => placeRing(transform, profile, z)))
     .map((point): Vec3 => [...projectPoint(scalePoint(point)), 0]);

@@ -106,7 +106,6 @@ export function InspectorPanel(): ReactElement | null {
         {single && <GeometrySection placed={single} isDisabled={isLocked || !canEdit} />}
         <ProgramSection volumes={volumes} />
         {single && <SolidSection placed={single} isDisabled={isLocked || !canEdit} />}
-        {canEdit && <ColorSection volumes={volumes} />}
         {canEdit && (
           <PanelSection>
             <Toggle
@@ -119,6 +118,7 @@ export function InspectorPanel(): ReactElement | null {
             <CopyToOptionButton volumeIds={volumeIds} />
           </PanelSection>
         )}
+        {canEdit && <ColorSection volumes={volumes} />}
       </View>
     </Panel>
   );

@@ -1,3 +1,4 @@
+import { SIZES } from '@basswood/config/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -11,14 +12,19 @@ import { useCanEdit, useEditorState, useSession } from '~/features/editor/sessio
 import { useLayout } from '~/lib/use-layout';
 import { getValueEntryStore } from './dimensions/value-entry-store';
 import { DockButton } from './dock/DockButton';
-import { PrecisionMenu, SnapSwitch } from './dock/PrecisionMenu';
+import { PrecisionMenu } from './dock/PrecisionMenu';
 import { SelectionBar } from './dock/SelectionBar';
+import { SnapSwitch } from './dock/SnapSwitch';
 import { ToolActions } from './dock/ToolActions';
 import { ToolButtons } from './dock/ToolButtons';
 import { ToolOptions } from './dock/ToolOptions';
 import { useHint } from './dock/use-hint';
 import { useToolFeedback } from './hooks';
 import { TOOLS } from './tool-catalog';
+
+/** In layout points, each with a gap beside it. */
+const WIDE_DOCK_WIDTH = 728;
+const COMPASS_COLUMN_WIDTH = 72;
 
 function ComponentsButton(): ReactElement {
   const drawerStore = getDrawerStore(useSession());
@@ -47,11 +53,20 @@ function WideHint(): ReactElement {
 
 function WideDock(): ReactElement {
   const hasTool = useEditorState((state) => state.tool !== null);
+  const { width } = useLayout();
+  // The dock keeps clear of the panel's column even while no panel is open, so that a selection never moves it.
+  const overlap = WIDE_DOCK_WIDTH / 2 - (width / 2 - SIZES.panelWidth - SIZES.gutter);
+  const maxShift = (width - WIDE_DOCK_WIDTH) / 2 - COMPASS_COLUMN_WIDTH;
   return (
-    <View pointerEvents="box-none" className="gap-2.5">
+    <View
+      pointerEvents="box-none"
+      className="gap-2.5"
+      style={{ right: overlap <= maxShift ? Math.max(0, overlap) : 0 }}
+    >
       <ToolOptions />
       <View pointerEvents="box-none" className="h-touch flex-row items-center gap-2">
-        <View pointerEvents="box-none" className="flex-1 flex-row">
+        <View pointerEvents="box-none" className="flex-1 flex-row gap-2">
+          <PrecisionMenu />
           {hasTool && <SnapSwitch />}
         </View>
         <WideHint />

@@ -54,7 +54,7 @@ export function createFeedbackLayer(
     renderOrder: RENDER_ORDER.guide,
   });
   const arrows = createCasedLines({
-    color: COLORS.amber,
+    color: COLORS.card,
     width: 3,
     depthTest: false,
     renderOrder: RENDER_ORDER.arrow,

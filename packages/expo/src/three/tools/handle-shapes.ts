@@ -2,6 +2,7 @@ import {
   interpolatePoints,
   measureDistance,
   normalizeVector,
+  offsetPoint,
   subtractVectors,
   toRadians,
   transformPoint,
@@ -11,34 +12,44 @@ import { createTurn, createWorkPlane, fromPlaneCoordinates } from '@basswood/cor
 import type { Handle } from '@basswood/core/tools';
 import { listPolylineSegments } from '../wide-lines';
 
-/** Fractions of an arrow's length. The grab point is in the middle of its head. */
-const ARROW = { shaftStart: 0.2, headStart: 0.88, headEnd: 1.12, headRadius: 0.085 };
-const HEAD_LINE_COUNT = 16;
-const TURN_ARC_DEGREES = [-40, -30, -20, -10, 0, 10, 20, 30, 40];
+/** All as fractions of a handle's length. */
+const SHAFT_START = 0.2;
+const HEAD_LENGTH = 0.24;
+const HEAD_RADIUS = 0.085;
+const TURN_HEAD_SCALE = 0.65;
 
-function listArrowSegments(origin: Vec3, point: Vec3): number[] {
-  const getPoint = (fraction: number): Vec3 => interpolatePoints(origin, point, fraction);
-  const headBase = createWorkPlane(
-    getPoint(ARROW.headStart),
-    normalizeVector(subtractVectors(point, origin)),
-    [1, 0, 0],
+const HEAD_LINE_COUNT = 16;
+const TURN_ARC_DEGREES = [-32, -24, -16, -8, 0, 8, 16, 24, 32];
+
+/** Returns a cone, centered on `point`, that points away from `from`. Its lines are close enough to look solid. */
+function listHeadSegments(from: Vec3, point: Vec3, handleLength: number): number[] {
+  const direction = normalizeVector(subtractVectors(point, from));
+  const [base, tip] = [-0.5, 0.5].map((side) =>
+    offsetPoint(point, direction, side * HEAD_LENGTH * handleLength),
   );
-  const radius = ARROW.headRadius * measureDistance(origin, point);
-  const head = Array.from({ length: HEAD_LINE_COUNT }, (_, index) => {
+  const basePlane = createWorkPlane(base, direction, [1, 0, 0]);
+  const radius = HEAD_RADIUS * handleLength;
+  return Array.from({ length: HEAD_LINE_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / HEAD_LINE_COUNT;
-    return [
-      ...fromPlaneCoordinates(headBase, [radius * Math.cos(angle), radius * Math.sin(angle)]),
-      ...getPoint(ARROW.headEnd),
-    ];
-  });
-  return [...getPoint(ARROW.shaftStart), ...point, ...head.flat()];
+    return [...fromPlaneCoordinates(basePlane, [radius * Math.cos(angle), radius * Math.sin(angle)]), ...tip];
+  }).flat();
 }
 
-/** Returns the line coordinates of an arrow, or of the arc behind a turn handle. Other handles have none. */
+/** Returns the line coordinates of an arrow, or of the double arrow behind a turn handle. Other handles have none. */
 export function listHandleSegments({ kind, origin, point }: Handle): number[] {
   if (!origin) return [];
-  if (kind === 'arrow') return listArrowSegments(origin, point);
-  return listPolylineSegments(
-    TURN_ARC_DEGREES.map((degrees) => transformPoint(createTurn(origin, toRadians(degrees)), point)),
+  const length = measureDistance(origin, point);
+  if (kind === 'arrow')
+    return [
+      ...interpolatePoints(origin, point, SHAFT_START),
+      ...point,
+      ...listHeadSegments(origin, point, length),
+    ];
+  const arc = TURN_ARC_DEGREES.map((degrees) =>
+    transformPoint(createTurn(origin, toRadians(degrees)), point),
   );
+  const heads = [arc, [...arc].reverse()].flatMap(([end, next]) =>
+    listHeadSegments(next, end, TURN_HEAD_SCALE * length),
+  );
+  return [...listPolylineSegments(arc), ...heads];
 }

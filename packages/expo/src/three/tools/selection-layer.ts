@@ -45,7 +45,7 @@ function createSelectionOutline(): VolumeOverlay {
 /** An active ghost shows through the model; the others show only where the cut is open to view. */
 function createCutGhosts({ clippingPlanes }: LayerContext, isActive: boolean): VolumeOverlay {
   const shared = { color: COLORS.void, depthTest: !isActive, clippingPlanes };
-  const fill = createPolygonFill({ ...shared, opacity: isActive ? 0.13 : 0.1 });
+  const fill = createPolygonFill({ ...shared, opacity: isActive ? 0.1 : 0.08 });
   const edges = createWideLines({ ...shared, width: isActive ? 2 : 1.5, renderOrder: RENDER_ORDER.outline });
   return {
     object: new Group().add(fill.object, edges.object),

@@ -13,7 +13,7 @@ import {
 import type { OptionSolid } from '../kernel';
 import type { Transform } from '../math';
 import { hasOpening } from '../records';
-import { transformPlacement, type Placement } from '../shapes';
+import { transformPlacement, updatePlacement, type Placement } from '../shapes';
 import { copyPlacements, type CopyTarget } from './copy-volumes';
 
 /** A volume, followed by everything that it carries. */
@@ -39,14 +39,16 @@ export function moveGroups(
   });
 }
 
-/** Returns a copy of each group, moved by `motion`. */
+/** Returns an unlocked copy of each group, moved by `motion`. */
 export function copyGroups(
   solid: OptionSolid,
   groups: readonly VolumeGroup[],
   motion: Transform,
   target: CopyTarget,
 ): VolumeGroup[] {
-  const copies = groups.map((group) => copyPlacements(group, target));
+  const copies = groups.map((group) =>
+    copyPlacements(group, target).map((copy) => updatePlacement(copy, { locked: false })),
+  );
   return moveGroups(solid, copies, motion).map(([root, ...carried]) => {
     // A cut that carries volumes keeps its nesting, or it would swallow them.
     const nested = isCut(root.volume) && carried.length === 0 ? nestCut(solid, root) : root;

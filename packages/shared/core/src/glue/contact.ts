@@ -72,7 +72,8 @@ function isRestingOn(solid: OptionSolid, placement: Placement, contact: Contact)
   if (hasOpening(placement.volume) && !facesOutward) return false;
   const corners = listCorners(placement);
   const depth = measureExtent(corners, plane.normal);
-  const touchingSide = isCut(placement.volume) || hasOpening(placement.volume) ? depth.max : depth.min;
+  const isVoid = isCut(placement.volume) || hasOpening(placement.volume);
+  const touchingSide = isVoid ? depth.max : depth.min;
   if (Math.abs(touchingSide - dotVectors(plane.origin, plane.normal)) > CONTACT_TOLERANCE) return false;
 
   const [xSamples, ySamples] = [plane.xAxis, plane.yAxis].map((axis) => {
@@ -83,9 +84,10 @@ function isRestingOn(solid: OptionSolid, placement: Placement, contact: Contact)
     if (overlap <= CONTACT_TOLERANCE) return [];
     return [0.5, 0.05, 0.95].map((fraction) => start + fraction * overlap - dotVectors(plane.origin, axis));
   });
-  return xSamples.some((x) =>
-    ySamples.some((y) => hasSurfaceAt(solid, contact, fromPlaneCoordinates(plane, [x, y]))),
-  );
+  // A void has removed the surface that it rests on.
+  const isTouching = (point: Vec3): boolean =>
+    isVoid ? isPointOnFace(contact.host, face, point) : hasSurfaceAt(solid, contact, point);
+  return xSamples.some((x) => ySamples.some((y) => isTouching(fromPlaneCoordinates(plane, [x, y]))));
 }
 
 /** Returns the faces that `placement` rests on, floors first. */

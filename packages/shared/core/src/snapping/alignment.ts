@@ -1,14 +1,16 @@
 import { findVolumesNear } from '../glue';
 import type { PlacedVolume } from '../kernel';
-import { dotVectors, measureDistance, measureSignedDistance, type Vec3 } from '../math';
-import { CONTACT_TOLERANCE, listCorners } from '../shapes';
-import { findLowest } from './pick';
+import { dotVectors, measureDistance, type Vec3 } from '../math';
+import { listCorners } from '../shapes';
+import { findLowest, isVisible } from './pick';
+import { limitSearchRadius } from './search-radius';
 import type { SnapScene } from './types';
 
 /** In pick radii: about a quarter of the screen. */
 const SEARCH_RADIUS = 30;
 /** More sources would leave no position free of an alignment. */
 const MAX_SOURCE_COUNT = 12;
+const MAX_CANDIDATE_COUNT = 40;
 
 export interface Alignment {
   /** How far to move along the direction in order to line up with `source`. */
@@ -25,27 +27,23 @@ function measureSquaredGap({ bounds: { min, max } }: PlacedVolume, point: Vec3):
 
 /** Returns the visible corners of the volumes nearest to `point`. */
 export function listAlignmentSources(
-  { solid, clip }: SnapScene,
+  scene: SnapScene,
   point: Vec3,
   pickRadius: number,
   excludeIds?: ReadonlySet<string>,
 ): Vec3[] {
-  let volumes: PlacedVolume[] = [];
-  // The search widens only until it has enough sources, so its cost does not grow with the scene.
-  for (
-    let radius = SEARCH_RADIUS / 32;
-    radius <= SEARCH_RADIUS && volumes.length < MAX_SOURCE_COUNT;
-    radius *= 2
-  ) {
-    volumes = findVolumesNear(solid, point, radius * pickRadius).filter(
-      ({ volume }) => !excludeIds?.has(volume.id),
-    );
-  }
-  return volumes
+  const radius = limitSearchRadius(
+    scene.solid,
+    point,
+    SEARCH_RADIUS * pickRadius,
+    MAX_CANDIDATE_COUNT + (excludeIds?.size ?? 0),
+  );
+  return findVolumesNear(scene.solid, point, radius)
+    .filter(({ volume }) => !excludeIds?.has(volume.id))
     .sort((a, b) => measureSquaredGap(a, point) - measureSquaredGap(b, point))
     .slice(0, MAX_SOURCE_COUNT)
     .flatMap(listCorners)
-    .filter((corner) => !clip || measureSignedDistance(clip, corner) <= CONTACT_TOLERANCE);
+    .filter((corner) => isVisible(scene, corner));
 }
 
 /** Finds the smallest move of `point` along `direction`, within `tolerance`, that lines it up with a source. */

@@ -1,11 +1,20 @@
 import { measureDistance, type Vec3 } from '../math';
 import { getMidpoint, listSegments, type Segment } from '../shapes';
 import type { ToolPointer } from '../tools/types';
-import { findLowest, findPointUnderRay, getPickRadius, measurePickOffset } from './pick';
+import {
+  findLowest,
+  findPointUnderRay,
+  getPickRadius,
+  isVisible,
+  measurePickOffset,
+  type Surface,
+} from './pick';
+import { limitSearchRadius } from './search-radius';
 import { createSnap, SNAP_REACH, type Snap, type SnapScene } from './types';
 
 /** In pick radii. It exceeds 1 because a surface is usually seen at a slant. */
 const SEARCH_RADIUS = 1.5;
+const MAX_VOLUME_COUNT = 8;
 /** A stroke with more points is freehand, and only its ends are meaningful. */
 const MAX_STRAIGHT_STROKE_POINTS = 24;
 
@@ -14,18 +23,34 @@ export interface Features {
   edges: Segment[];
 }
 
-/** Returns the corners and edges of the solid around `centers`, and those of the sketch lines. */
-export function collectFeatures(scene: SnapScene, pointer: ToolPointer, centers: readonly Vec3[]): Features {
+/** Returns the corners and edges of the solid around `spots`, and those of the sketch lines. */
+export function collectFeatures(
+  scene: SnapScene,
+  pointer: ToolPointer,
+  spots: readonly Pick<Surface, 'point' | 'contact'>[],
+  excludeIds?: ReadonlySet<string>,
+): Features {
   const features: Features = { corners: [], edges: [] };
   const searchedCenters: Vec3[] = [];
-  for (const center of centers) {
-    const radius = SEARCH_RADIUS * getPickRadius(pointer, center);
-    if (searchedCenters.some((searched) => measureDistance(searched, center) < 2 * radius)) continue;
+  let isCrowded = false;
+  for (const { point: center } of spots) {
+    const maxRadius = SEARCH_RADIUS * getPickRadius(pointer, center);
+    if (searchedCenters.some((searched) => measureDistance(searched, center) < 2 * maxRadius)) continue;
     searchedCenters.push(center);
-    const { corners, edges } = scene.solid.findSnapFeatures(center, radius, { clip: scene.clip });
+    const radius = limitSearchRadius(scene.solid, center, maxRadius, MAX_VOLUME_COUNT);
+    const { corners, edges } = scene.solid.findSnapFeatures(center, radius, { clip: scene.clip, excludeIds });
     for (const { point } of corners) features.corners.push(point);
     for (const { start, end } of edges) features.edges.push([start, end]);
+    isCrowded = radius < maxRadius;
+    if (isCrowded) break;
   }
+  // Where detail is too fine to aim at, the corners of the whole faces under the pointer still give snaps.
+  if (isCrowded)
+    features.corners.push(
+      ...spots
+        .flatMap(({ contact }) => contact?.face.corners ?? [])
+        .filter((point) => isVisible(scene, point)),
+    );
   for (const { points } of scene.listStrokes()) {
     const isStraight = points.length <= MAX_STRAIGHT_STROKE_POINTS;
     features.corners.push(...(isStraight ? points : [points[0], points[points.length - 1]]));

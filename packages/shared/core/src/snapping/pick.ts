@@ -3,6 +3,7 @@ import type { PlacedVolume, SolidHit } from '../kernel';
 import {
   clampValue,
   measureDistance,
+  measureSignedDistance,
   normalizeVector,
   offsetPoint,
   subtractVectors,
@@ -11,6 +12,7 @@ import {
 } from '../math';
 import { getFloorHeight } from '../program';
 import {
+  CONTACT_TOLERANCE,
   createWorkPlane,
   findClosestApproach,
   fromPlaneCoordinates,
@@ -35,6 +37,11 @@ export interface Surface {
   plane: WorkPlane;
   contact: Contact | null;
   hit: SolidHit | null;
+}
+
+/** False for a point that the section hides. */
+export function isVisible({ clip }: SnapScene, point: Vec3): boolean {
+  return !clip || measureSignedDistance(clip, point) <= CONTACT_TOLERANCE;
 }
 
 export function getPickRadius({ ray, radiusAtOrigin, radiusPerMetre }: ToolPointer, point: Vec3): number {

@@ -2,6 +2,7 @@ import { addVectors, dotVectors, measureDistance, offsetPoint, subtractVectors, 
 import { CONTACT_TOLERANCE, measureAlong, type Segment, type WorkPlane } from '../shapes';
 import type { ToolPointer } from '../tools/types';
 import { findBodyAlignment, listAlignmentSources } from './alignment';
+import { collectFeatures } from './features';
 import { findLowest, getPickRadius } from './pick';
 import { createSnap, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
 
@@ -22,6 +23,7 @@ export interface SnappedOffset {
 /** Lets the body's corner that is nearest to where it is held catch on a corner of the solid. */
 function snapCorner(
   scene: SnapScene,
+  pointer: ToolPointer,
   body: SlidingBody,
   rawOffset: Vec3,
   radius: number,
@@ -30,13 +32,10 @@ function snapCorner(
     measureDistance(point, body.plane.origin),
   ) as Vec3;
   const moved = addVectors(corner, rawOffset);
-  const { corners } = scene.solid.findSnapFeatures(moved, radius, {
-    clip: scene.clip,
-    excludeIds: body.excludeIds,
-  });
-  const targets = corners
-    .map(({ point }) => point)
-    .filter((point) => Math.abs(measureAlong(moved, point, body.plane.normal)) <= CONTACT_TOLERANCE);
+  const { corners } = collectFeatures(scene, pointer, [{ point: moved, contact: null }], body.excludeIds);
+  const targets = corners.filter(
+    (point) => Math.abs(measureAlong(moved, point, body.plane.normal)) <= CONTACT_TOLERANCE,
+  );
   const target = findLowest(targets, SNAP_REACH.midpoint * radius, (point) => measureDistance(point, moved));
   return target && { offset: subtractVectors(target, corner), snap: createSnap('corner', target) };
 }
@@ -51,7 +50,7 @@ export function snapOffset(
   const heldPoint = addVectors(body.plane.origin, rawOffset);
   if (pointer.isSnapSuspended) return { offset: rawOffset, snap: createSnap('none', heldPoint) };
   const radius = getPickRadius(pointer, heldPoint);
-  const cornerSnap = snapCorner(scene, body, rawOffset, radius);
+  const cornerSnap = snapCorner(scene, pointer, body, rawOffset, radius);
   if (cornerSnap) return cornerSnap;
 
   const sources = listAlignmentSources(scene, heldPoint, radius, body.excludeIds);

@@ -138,7 +138,7 @@ export function snapOnPlane(
   const point = intersectWorkPlane(pointer.ray, plane);
   if (!point || pointer.isSnapSuspended) return point && createSnap('none', point);
   const isAllowed = (candidate: Vec3): boolean => isOnPlane(plane, candidate);
-  const features = collectFeatures(scene, pointer, [point]);
+  const features = collectFeatures(scene, pointer, [{ point, contact: null }]);
   const pointSnap = findPointSnap(features, pointer, isAllowed);
   if (pointSnap) return pointSnap;
 
@@ -155,11 +155,7 @@ export function snapOnPlane(
 /** Returns the visible edge under the pointer. */
 export function pickEdge(scene: SnapScene, pointer: ToolPointer): Segment | null {
   const surfaces = probeSurfaces(scene, pointer);
-  const { edges } = collectFeatures(
-    scene,
-    pointer,
-    surfaces.map(({ point }) => point),
-  );
+  const { edges } = collectFeatures(scene, pointer, surfaces);
   return findNearestEdge(
     edges.filter((edge) => findSurfaceThrough(surfaces, edge)),
     pointer,
@@ -180,11 +176,7 @@ export function snapOnSurface(scene: SnapScene, pointer: ToolPointer): SnappedSu
   }
   const surfaces = probeSurfaces(scene, pointer);
   if (surfaces.length === 0) return null;
-  const features = collectFeatures(
-    scene,
-    pointer,
-    surfaces.map(({ point }) => point),
-  );
+  const features = collectFeatures(scene, pointer, surfaces);
   const pointSnap = findPointSnap(
     features,
     pointer,

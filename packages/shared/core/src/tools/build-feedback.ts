@@ -34,10 +34,13 @@ export function listActionInputs({ context, getState, getRevisableDraft }: State
 export function buildFeedback(machine: StateMachine): ToolFeedback {
   const state = machine.getState();
   const { units } = machine.context.host.getDocument().scene;
+  const dimensions = listDimensionInputs(machine);
+  // A dimension with several segments labels the edges of a volume, which are drawn already.
+  const dimensionLines = dimensions.flatMap(({ segments }) => (segments.length === 1 ? segments : []));
   return {
     hint: state.hint,
     isBusy: !state.isIdle,
-    dimensions: listDimensionInputs(machine).map(({ id, label, kind, value, segments, onEnter }) => ({
+    dimensions: dimensions.map(({ id, label, kind, value, segments, onEnter }) => ({
       id,
       label,
       kind,
@@ -49,7 +52,7 @@ export function buildFeedback(machine: StateMachine): ToolFeedback {
     actions: listActionInputs(machine).map(({ id, label }) => ({ id, label })),
     handles: state.listHandles?.() ?? [],
     activeHandleId: state.activeHandleId ?? null,
-    outlines: state.outlines ?? [],
+    outlines: [...(state.outlines ?? []), ...dimensionLines],
     snap: state.snap ?? null,
     litFace: state.litFace ?? state.draft?.litFace ?? null,
     draftIds: state.draft?.subjectIds ?? [],

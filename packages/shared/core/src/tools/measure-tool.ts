@@ -5,10 +5,9 @@ import { DISTANCE_RANGE } from './dimensions';
 import type { ToolContext, ToolState } from './state';
 import type { ToolPointer } from './types';
 
-function describeTape(segment: Segment): Pick<ToolState, 'dimensions' | 'outlines' | 'listHandles'> {
+function describeTape(segment: Segment): Pick<ToolState, 'dimensions' | 'listHandles'> {
   const value = measureDistance(...segment);
   return {
-    outlines: [segment],
     dimensions: [
       { id: 'tape', label: 'Distance', kind: 'length', value, range: DISTANCE_RANGE, segments: [segment] },
     ],

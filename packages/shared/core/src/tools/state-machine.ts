@@ -68,8 +68,8 @@ export function createStateMachine(host: ToolHost, onChange: () => void): StateM
     const patch = createPatch(solid, draft.changes);
     const edits = createEdits(solid, patch).concat(draft.otherEdits ?? []);
     if (edits.length === 0 || host.submitEdits(edits, draft.label)) {
-      if (draft.subjectIds)
-        host.setSelection(draft.subjectIds.filter((id) => host.getDocument().volumes.has(id)));
+      const subjectIds = draft.subjectIds?.filter((id) => host.getDocument().volumes.has(id));
+      if (subjectIds && subjectIds.join() !== host.getSelection().join()) host.setSelection(subjectIds);
       lastCommit = { draft, records: patch.put, selection: host.getSelection() };
     }
     return context.reset();

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { createToggleProps } from '~/components/toggle-props';
@@ -26,33 +26,36 @@ export function DockButton({
 }: DockButtonProps): ReactElement {
   const { isWide } = useLayout();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      {...createToggleProps(isActive)}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      className={clsx(
-        'items-center justify-center rounded-card',
-        isWide ? 'h-[62px] min-w-[68px] gap-0.5 px-3' : 'h-12 flex-1',
-        isActive && 'bg-amber',
-        !isActive && !isDisabled && 'web:hover:bg-well',
-        isDisabled ? 'opacity-30' : 'active:opacity-60',
-      )}
-    >
-      <Icon name={icon} size={24} />
-      {isWide && <Text variant="label">{label}</Text>}
+    <View className={isWide ? undefined : 'flex-1'}>
+      <Pressable
+        aria-keyshortcuts={shortcutKey}
+        role="button"
+        aria-label={label}
+        {...createToggleProps(isActive)}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        className={clsx(
+          'items-center justify-center rounded-card',
+          isWide ? 'h-[62px] min-w-[68px] gap-0.5 px-3' : 'h-12',
+          isActive && 'bg-amber',
+          !isActive && !isDisabled && 'web:hover:bg-well',
+          isDisabled ? 'opacity-30' : 'active:opacity-60',
+        )}
+      >
+        <Icon name={icon} size={24} />
+        {isWide && <Text variant="label">{label}</Text>}
+      </Pressable>
       {isWide && shortcutKey && (
-        <Text
+        <View
           aria-hidden
-          variant="caption"
-          weight="bold"
-          tone={isActive ? 'ink' : 'muted'}
-          className="absolute right-1.5 top-0.5"
+          pointerEvents="none"
+          className={clsx('absolute right-1.5 top-0.5', isDisabled && 'hidden')}
         >
-          {shortcutKey}
-        </Text>
+          <Text variant="caption" weight="bold" tone={isActive ? 'ink' : 'muted'}>
+            {shortcutKey}
+          </Text>
+        </View>
       )}
-    </Pressable>
+    </View>
   );
 }

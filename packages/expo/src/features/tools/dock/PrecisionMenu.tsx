@@ -3,28 +3,14 @@ import type { ReactElement } from 'react';
 import { IconButton } from '~/components/IconButton';
 import { Menu, type MenuItem } from '~/components/Menu';
 import { useEditorState, useSession } from '~/features/editor/session/hooks';
-import { useLayout } from '~/lib/use-layout';
-import { useToolController, useToolSettings } from '../hooks';
+import { useToolController } from '../hooks';
 import { TOOLS } from '../tool-catalog';
-import { DockButton } from './DockButton';
-
-export function SnapSwitch(): ReactElement {
-  const [{ isSnapEnabled }, changeSettings] = useToolSettings();
-  return (
-    <IconButton
-      icon={isSnapEnabled ? 'magnet-on' : 'magnet'}
-      label="Snapping"
-      isActive={isSnapEnabled}
-      onPress={() => changeSettings({ isSnapEnabled: !isSnapEnabled })}
-    />
-  );
-}
 
 /** The tape measure and the grid's alignment. Neither changes the scene, so viewers have them too. */
 export function PrecisionMenu(): ReactElement {
   const { store } = useSession();
   const { setTool, changeSettings } = useToolController();
-  const { isWide } = useLayout();
+
   const isMeasuring = useEditorState((state) => state.tool === 'measure');
   const isGridAligned = useEditorState(
     (state) => state.gridAngle !== 0 || state.gridOrigin.some((value) => value !== 0),
@@ -45,14 +31,14 @@ export function PrecisionMenu(): ReactElement {
       onSelect: () => store.setState({ gridOrigin: [0, 0, 0], gridAngle: 0 }),
     },
   ];
-  const Trigger = isWide ? DockButton : IconButton;
+
   const { label, icon } = TOOLS.measure;
   return (
     <Menu
       label={label}
       items={items}
       renderTrigger={(openMenu) => (
-        <Trigger label={label} icon={icon} isActive={isMeasuring} onPress={openMenu} />
+        <IconButton label={label} icon={icon} isActive={isMeasuring} onPress={openMenu} />
       )}
     />
   );

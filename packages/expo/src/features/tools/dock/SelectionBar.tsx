@@ -13,7 +13,7 @@ export function SelectionBar(): ReactElement | null {
   if (!summary) return null;
   return (
     <RaisedSurface
-      aria-label={`Inspect ${summary.title}`}
+      aria-label={`Inspect ${summary.title} ${summary.brief}`}
       onPress={() => store.setState({ panel: 'inspector' })}
       className="flex-1"
       contentClassName="h-touch flex-row items-center gap-1.5 overflow-hidden pl-3.5 pr-2"

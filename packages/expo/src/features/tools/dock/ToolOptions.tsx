@@ -1,6 +1,6 @@
 import { STROKE_COLORS } from '@basswood/config/tokens';
 import type { Result, ToolId } from '@basswood/core/records';
-import { checkRange, SIZE_RANGE, STROKE_WIDTHS, type ToolSettings } from '@basswood/core/tools';
+import { checkRange, SIZE_RANGE, STROKE_WIDTHS, type WallAlignment } from '@basswood/core/tools';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Chip } from '~/components/Chip';
@@ -8,16 +8,16 @@ import { ColorSwatches } from '~/components/ColorSwatches';
 import type { IconName } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
 import { LengthField } from '~/components/LengthField';
+import { Menu } from '~/components/Menu';
 import { SegmentedControl } from '~/components/SegmentedControl';
 import { useEditorState, useUnits } from '~/features/editor/session/hooks';
-import { useLayout } from '~/lib/use-layout';
 import { useToolController, useToolSettings } from '../hooks';
 
-const WALL_ALIGNMENTS: { value: ToolSettings['wallAlignment']; label: string; icon: IconName }[] = [
-  { value: 'left', label: 'Left of the line', icon: 'align-horizontal-right' },
-  { value: 'center', label: 'Centred on the line', icon: 'align-horizontal-center' },
-  { value: 'right', label: 'Right of the line', icon: 'align-horizontal-left' },
-];
+const WALL_ALIGNMENTS: Record<WallAlignment, { label: string; detail: string; icon: IconName }> = {
+  left: { label: 'Left', detail: 'Left of your line', icon: 'align-horizontal-right' },
+  center: { label: 'Centre', detail: 'On your line', icon: 'align-horizontal-center' },
+  right: { label: 'Right', detail: 'Right of your line', icon: 'align-horizontal-left' },
+};
 
 const SKETCH_MODES = [
   { value: 'freehand', label: 'Freehand' },
@@ -37,7 +37,7 @@ interface SettingFieldProps {
   className: string;
 }
 
-function SettingField({ name, label, ...fieldProps }: SettingFieldProps): ReactElement {
+function SettingField({ name, label, prefix, className }: SettingFieldProps): ReactElement {
   const [settings, changeSettings] = useToolSettings();
   const units = useUnits();
   function commitLength(length: number): Result<number> {
@@ -46,7 +46,15 @@ function SettingField({ name, label, ...fieldProps }: SettingFieldProps): ReactE
     return result;
   }
   return (
-    <LengthField label={label} value={settings[name]} units={units} onCommit={commitLength} {...fieldProps} />
+    <LengthField
+      label={label}
+      value={settings[name]}
+      units={units}
+      onCommit={commitLength}
+      // Feet and inches need the room.
+      prefix={units === 'ft' ? prefix[0] : prefix}
+      className={className}
+    />
   );
 }
 
@@ -56,34 +64,21 @@ function SlabOptions(): ReactElement {
 
 function WallOptions(): ReactElement {
   const [{ wallAlignment }, changeSettings] = useToolSettings();
-  const { isWide } = useLayout();
-  const fieldClassName = isWide ? 'w-40' : 'w-[106px] shrink';
+  const items = (['left', 'center', 'right'] as const).map((value) => ({
+    ...WALL_ALIGNMENTS[value],
+    isSelected: value === wallAlignment,
+    onSelect: () => changeSettings({ wallAlignment: value }),
+  }));
+  const { label, icon } = WALL_ALIGNMENTS[wallAlignment];
   return (
     <>
-      <SettingField
-        name="wallThickness"
-        label="Wall thickness"
-        prefix={isWide ? 'Thickness' : 'Thick'}
-        className={fieldClassName}
+      <SettingField name="wallThickness" label="Wall thickness" prefix="Thickness" className="w-40 shrink" />
+      <SettingField name="wallHeight" label="Wall height" prefix="Height" className="w-36 shrink" />
+      <Menu
+        label="Wall alignment"
+        items={items}
+        renderTrigger={(openMenu) => <Chip label={label} icon={icon} onPress={openMenu} />}
       />
-      <SettingField
-        name="wallHeight"
-        label="Wall height"
-        prefix={isWide ? 'Height' : 'High'}
-        className={fieldClassName}
-      />
-      <View className="flex-row">
-        {WALL_ALIGNMENTS.map(({ value, label, icon }) => (
-          <IconButton
-            key={value}
-            icon={icon}
-            label={label}
-            variant="flat"
-            isActive={value === wallAlignment}
-            onPress={() => changeSettings({ wallAlignment: value })}
-          />
-        ))}
-      </View>
     </>
   );
 }

@@ -18,8 +18,10 @@ function stepBack(session: EditorSession): void {
 }
 
 function findShortcut(session: EditorSession, { key, hasShiftKey }: KeyPress): KeyCommand {
-  const { commands } = getToolController(session);
-  const { undo, redo } = session.client;
+  const { commands, runAction } = getToolController(session);
+  const { redo } = session.client;
+  // In the middle of a gesture, what people want undone is that gesture.
+  const undo = (): unknown => runAction('cancel') || session.client.undo();
   const shortcuts: Record<string, KeyCommand> = {
     z: hasShiftKey ? redo : undo,
     y: redo,
@@ -47,7 +49,8 @@ function findEditingCommand(session: EditorSession, press: KeyPress): KeyCommand
   if (press.hasCommandKey) return findShortcut(session, press);
   const { key } = press;
   const controller = getToolController(session);
-  if (key === 'delete' || key === 'backspace') return controller.commands.deleteSelection;
+  if (key === 'delete' || key === 'backspace')
+    return () => controller.cancelGesture() || controller.commands.deleteSelection();
   if (key === 'r') return () => controller.runAction('turn');
   if (session.store.getState().isWalking && WALK_KEYS.includes(key)) return undefined;
   const toolId = MODELLING_TOOL_IDS.find((id) => TOOLS[id].key?.toLowerCase() === key);

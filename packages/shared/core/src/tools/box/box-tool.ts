@@ -17,6 +17,11 @@ const SAMPLE_FRACTIONS: Vec2[] = [
   [0.02, 0.98],
 ];
 const DEFAULT_PROJECTION = 1;
+const HEIGHT_HINTS = {
+  level: 'Now pull it up, or type the height.',
+  upright: 'Now pull it out, or type the depth.',
+  cut: 'Now push it in, or type how far.',
+};
 
 /** Returns signed distances along the normal: inward, or else outward for a cut that starts on the ground. */
 function listCutExits(context: ToolContext, { plane, size }: Footprint): number[] {
@@ -48,10 +53,7 @@ function awaitHeight(context: ToolContext, fields: BoxFields, footprint: Footpri
   }
 
   const gesture: DistanceGesture = {
-    hint:
-      fields.csgOp === 'add'
-        ? 'Now pull out the height, or type it.'
-        : 'Now push in to the depth, or type it.',
+    hint: fields.csgOp === 'subtract' ? HEIGHT_HINTS.cut : HEIGHT_HINTS[isLevel ? 'level' : 'upright'],
     axis: { origin: fromPlaneCoordinates(plane, size), direction: plane.normal },
     floorHeight: isLevel ? DEFAULT_FLOOR_HEIGHT : undefined,
     throughDistances: exits,

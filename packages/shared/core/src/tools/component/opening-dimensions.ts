@@ -1,6 +1,6 @@
 import { moveGroups } from '../../editing';
 import { getGlueContact } from '../../glue';
-import { createTransform, dotVectors, getOrigin, offsetPoint, scaleVector } from '../../math';
+import { createTransform, dotVectors, getOrigin, offsetPoint, scaleVector, transformPoint } from '../../math';
 import { hasOpening } from '../../records';
 import { measureExtent, type Placement } from '../../shapes';
 import { listSizeDimensions } from '../dimensions';
@@ -21,7 +21,7 @@ export function listVolumeDimensions(context: ToolContext, placement: Placement)
   const isNearerLeft = leftGap <= freeLength / 2;
   const gap = isNearerLeft ? leftGap : freeLength - leftGap;
   const inward = scaleVector(xAxis, isNearerLeft ? 1 : -1);
-  const jamb = offsetPoint(origin, xAxis, isNearerLeft ? 0 : volume.dims.x);
+  const jamb = transformPoint(world, [isNearerLeft ? 0 : volume.dims.x, 0, 0]);
   const position: DimensionInput = {
     id: 'position',
     label: 'From the corner',

@@ -105,7 +105,6 @@ export function dragAlongFaces(context: ToolContext, start: Move, press: ToolPoi
     const state: ToolState = {
       hint: 'Drop it in place, or type a distance.',
       draft: snap && createMoveDraft(context, move),
-      outlines: [[move.anchor, addVectors(move.anchor, move.offset)]],
       snap,
       onDrag(pointer) {
         const currentScene =

@@ -7,7 +7,6 @@ import {
   measureDistance,
   measureLength,
   measureSignedArea,
-  measureSignedDistance,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -24,7 +23,7 @@ import {
   toPlaneCoordinates,
   type WorkPlane,
 } from '../../shapes';
-import { createGridPlane, findLowest, pickSurface, type SnapScene } from '../../snapping';
+import { createGridPlane, findLowest, isVisible, pickSurface, type SnapScene } from '../../snapping';
 
 /** In metres. A loop on an imported mesh is flat only to the precision of that mesh. */
 const FLATNESS_TOLERANCE = 0.01;
@@ -50,7 +49,7 @@ function intersectLoop(scene: SnapScene, stroke: SketchStroke, ray: Ray): Sketch
 
   const plane = { ...createGridPlane(scene.grid, origin, normal), origin };
   const point = intersectWorkPlane(ray, plane);
-  if (!point || (scene.clip && measureSignedDistance(scene.clip, point) > FLATNESS_TOLERANCE)) return null;
+  if (!point || !isVisible(scene, point)) return null;
   const ring = stroke.points.slice(0, -1).map((corner) => toPlaneCoordinates(plane, corner));
   return isPointInRing(toPlaneCoordinates(plane, point), ring) ? { stroke, plane, ring, point } : null;
 }

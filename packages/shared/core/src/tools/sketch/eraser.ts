@@ -1,16 +1,10 @@
-import {
-  interpolatePoints,
-  measureDistance,
-  measureSignedDistance,
-  normalizeVector,
-  offsetPoint,
-  type Vec3,
-} from '../../math';
+import { interpolatePoints, measureDistance, normalizeVector, offsetPoint, type Vec3 } from '../../math';
 import type { Edit } from '../../records';
-import { CONTACT_TOLERANCE, listSegments } from '../../shapes';
+import { listSegments } from '../../shapes';
 import {
   findPointUnderRay,
   getPickRadius,
+  isVisible,
   measurePickOffset,
   pickSurface,
   type SnapScene,
@@ -32,7 +26,7 @@ function listStrokeIdsUnder(scene: SnapScene, pointer: ToolPointer): string[] {
   const isTouched = (point: Vec3): boolean =>
     measurePickOffset(pointer, point) <= 1 &&
     measureDistance(origin, point) <= maxDistance &&
-    (!scene.clip || measureSignedDistance(scene.clip, point) <= CONTACT_TOLERANCE);
+    isVisible(scene, point);
   return scene
     .listStrokes()
     .filter(({ points }) =>

@@ -24,6 +24,7 @@ export function commitStroke(context: ToolContext, points: Vec3[], isClosed: boo
   return context.commit({
     label: 'Sketch',
     changes: {},
+    subjectIds: [],
     otherEdits: [{ op: 'create', entity: 'stroke', record }],
   });
 }

@@ -1,5 +1,5 @@
 import { reshapeVolume } from '../../editing';
-import { collectIds, isCut, listWithDescendants } from '../../glue';
+import { collectIds, isCut, listWithDescendants, updateGlue } from '../../glue';
 import { clampValue, offsetPoint, type Vec3 } from '../../math';
 import { canTakeProgram, getFloorHeight } from '../../program';
 import {
@@ -26,6 +26,7 @@ export function createFaceGesture(
 ): DistanceGesture {
   const { volume } = placement;
   const solid = context.host.getSolid();
+  const carriedIds = collectIds(listWithDescendants(solid, [volume.id]));
   const baseSize = measureFaceDepth(placement, face);
   const sizeRange = getFaceDepthRange(placement, face);
   const range = { min: sizeRange.min - baseSize, max: sizeRange.max - baseSize };
@@ -40,6 +41,7 @@ export function createFaceGesture(
   function listDimensions(reshaped: Placement, distance: number): DimensionInput[] {
     const facePoint = offsetPoint(grabPoint, face.normal, distance);
     const sign = distance < 0 || (distance === 0 && isCut(volume)) ? -1 : 1;
+    const sizes = listSizeDimensions(context, reshaped);
     const size: DimensionInput = {
       id: 'size',
       label: 'Size',
@@ -47,7 +49,7 @@ export function createFaceGesture(
       value: baseSize + distance,
       range: sizeRange,
       segments: [[offsetPoint(grabPoint, face.normal, -baseSize), facePoint]],
-      ...listSizeDimensions(context, reshaped).find(({ id }) => id === face.id[0]),
+      ...sizes.find(({ id }) => id === face.id[0]),
       onEnter: (value) => commitDistance(value - baseSize),
     };
     const travel: DimensionInput = {
@@ -59,14 +61,15 @@ export function createFaceGesture(
       segments: [[grabPoint, facePoint]],
       onEnter: (value) => commitDistance(sign * value),
     };
-    return label === 'Stretch' ? [size] : [travel, size];
+    return label === 'Stretch' ? [size, ...sizes.filter(({ id }) => id !== size.id)] : [travel, size];
   }
 
   function createDraft(rawDistance: number): Draft | null {
     const distance = clampValue(rawDistance, range.min, range.max);
     const reshaped = offsetFace(placement, face, distance);
     if (!reshaped) return null;
-    const update = reshapeVolume(context.host.getSolid(), reshaped);
+    const settled = volume.gluedTo.length > 0 ? updateGlue(solid, reshaped, carriedIds) : reshaped;
+    const update = reshapeVolume(solid, settled);
     return {
       label,
       changes: { update },
@@ -84,7 +87,7 @@ export function createFaceGesture(
     isFine: volume.kind === 'component' || baseSize < 0.5,
     floorHeight: hasFloors ? getFloorHeight(volume) : undefined,
     throughDistances: isCut(volume) ? listThroughDistances(solid, [grabPoint], face.normal) : [],
-    excludeIds: collectIds(listWithDescendants(solid, [volume.id])),
+    excludeIds: carriedIds,
     createDraft,
   };
 }

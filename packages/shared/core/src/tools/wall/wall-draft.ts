@@ -66,6 +66,7 @@ export function createWallDraft(context: ToolContext, line: WallLine): WallDraft
   const settled = settleDrawnVolume(solid, wall, line.start.point, contact);
   return {
     label: 'Wall',
+    subjectIds: [],
     changes: { create: [settled], update },
     litFace: getLitFace(getGlueContact(solid, settled)),
     isBlocked,

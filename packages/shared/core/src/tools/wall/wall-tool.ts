@@ -128,7 +128,6 @@ function createChainState(context: ToolContext, chain: Chain, snap: Snap | null 
     dimensions: snap ? [createWallLength(context, chain, snap.point)] : lastLength,
     actions: previous ? [{ id: 'done', label: 'Done', onRun: context.reset }] : [],
     isCommitted: previous !== null,
-    outlines: snap ? [[start.point, snap.point]] : [],
     snap,
     listHandles: () => [{ id: 'chainEnd', kind: 'corner', point: start.point }],
     onHover: follow,
