@@ -37,6 +37,8 @@ export default defineConfig([
     },
   },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['packages/**/*.{ts,tsx}', 'plugins/**/*.ts', 'scripts/**/*.ts'],

@@ -11,7 +11,6 @@ import { runMainJob } from './support/main-job';
 /** The server is a distribution outside the checkout, which sends its codes over SMTP. */
 const test = baseTest.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const temporaryDirectory = await mkdtemp(join(tmpdir(), 'basswood-production-'));
       const distributionDirectory = join(temporaryDirectory, 'dist');
