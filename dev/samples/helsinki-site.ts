@@ -46,7 +46,8 @@ const LONG_WING = [
 const TALL_TOWER = [
   createMass('Core', 'Core', [-32, 10, 0], [8, 10, 57]),
   createMass('Tower', 'Residential', [-24, 2, PODIUM_HEIGHT], [24, 18, 42]),
-  createMass('Wing', 'Residential', [0, 2, PODIUM_HEIGHT], [32, 14, 6]),
+  createMass('Wing', 'Residential', [18, -26, PODIUM_HEIGHT], [14, 28, 9]),
+  createCut('Terrace', [0, 2, 4], [32, 18, 8]),
   PAVILION,
 ];
 
@@ -55,8 +56,9 @@ const TERRACES = [
   createMass('Tower', 'Residential', [-24, -26, PODIUM_HEIGHT], [20, 12, 24]),
   createMass('Middle terrace', 'Residential', [-4, -26, PODIUM_HEIGHT], [18, 12, 18]),
   createMass('Low terrace', 'Residential', [14, -26, PODIUM_HEIGHT], [18, 12, 12]),
-  createMass('Wing', 'Residential', [-32, -14, PODIUM_HEIGHT], [20, 18, 12]),
-  createMass('Roof pavilion', 'Amenity', [18, -14, PODIUM_HEIGHT], [14, 24, 4], 4),
+  createMass('Wing', 'Residential', [-32, -14, PODIUM_HEIGHT], [20, 16, 12]),
+  createCut('Terrace', [-12, 2, 4], [44, 18, 8]),
+  createMass('Roof pavilion', 'Amenity', [18, -14, PODIUM_HEIGHT], [14, 16, 4], 4),
 ];
 
 function createSiteEdits(document: SceneDocument): Edit[] {
@@ -66,7 +68,7 @@ function createSiteEdits(document: SceneDocument): Edit[] {
         dims.x < MAX_KIOSK_WIDTH && Math.hypot(...getOrigin(transform)) < KIOSK_SEARCH_RADIUS,
     )
     .map((volume) => volume.id);
-  const yardPoints = createRectangle(-20, 30, 44, 20).map(([x, y]): Vec3 => [x, y, 0]);
+  const yardPoints = createRectangle(-20, 28, 44, 18).map(([x, y]): Vec3 => [x, y, 0]);
   const sceneFields = {
     programTypes: document.scene.programTypes.map((type) => ({
       ...type,

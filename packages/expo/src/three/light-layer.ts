@@ -18,7 +18,7 @@ const FRUSTUM_MARGIN = 0.01;
 
 /** The fraction of brightness that shade removes; see `getLightFactor` in lit-shader.ts. */
 const FIXED_SHADE_STRENGTH = 0.11;
-const SUN_SHADE_STRENGTH = 0.3;
+const SUN_SHADE_STRENGTH = 0.22;
 /** Shade removes more blue than red, which keeps it warm. */
 const SHADE_TINT = [0.92, 0.98, 1.14];
 

@@ -1,5 +1,5 @@
 import { COLORS } from '@basswood/config/tokens';
-import { FrontSide, ShaderMaterial, UniformsLib, UniformsUtils, type Plane } from 'three';
+import { DoubleSide, ShaderMaterial, UniformsLib, UniformsUtils, type Plane } from 'three';
 import { LIT_FRAGMENT_DECLARATIONS, LIT_VERTEX_DECLARATIONS, LIT_VERTEX_STATEMENTS } from './lit-shader';
 import { createShaderColor } from './shader-color';
 
@@ -61,8 +61,8 @@ export function createSurfaceMaterial({
       baseOpacity: { value: opacity },
     },
     lights: true,
-    // three's default, the back faces, lets light leak in where a wall meets a floor.
-    shadowSide: FrontSide,
+    // Back faces alone leak light where a wall meets a floor, and front faces alone leak it at T-junctions.
+    shadowSide: DoubleSide,
     clipping: true,
     clippingPlanes: clippingPlanes ?? null,
     transparent: opacity < 1,

@@ -33,8 +33,8 @@ export function ContextBuildings({ volumes }: { volumes: readonly Volume[] }): R
   const guessedCount = volumes.filter((volume) => volume.heightGuessed).length;
 
   const hint = canEdit
-    ? 'Tap a building to correct its height or demolish it.'
-    : 'Tap a building for its height.';
+    ? 'Pick a building to correct its height or demolish it.'
+    : 'Pick a building for its height.';
   useTapHandler(
     hasTool
       ? null

@@ -1,5 +1,10 @@
 import type { GeoOrigin } from '@basswood/core/records';
-import { CONTEXT_RADIUS_RANGE, readCoordinate, readCoordinatePair } from '@basswood/core/site';
+import {
+  CONTEXT_RADIUS_RANGE,
+  CONTEXT_RADIUS_STEP,
+  readCoordinate,
+  readCoordinatePair,
+} from '@basswood/core/site';
 import { formatNumber, METRES_PER_UNIT } from '@basswood/core/units';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -14,7 +19,6 @@ import { createReaderSchema } from '~/lib/reader-schema';
 import { useForm } from '~/lib/use-form';
 import { getMapStore } from './map-store';
 
-const RADIUS_STEP = 10;
 const RADIUS_KEY_STEP = 50;
 const FIELDS = [
   { axis: 'lat', label: 'Latitude', placeholder: '60.17' },
@@ -56,7 +60,7 @@ function RadiusSlider(): ReactElement {
       <Slider
         label="Radius"
         {...CONTEXT_RADIUS_RANGE}
-        step={RADIUS_STEP}
+        step={CONTEXT_RADIUS_STEP}
         keyStep={RADIUS_KEY_STEP}
         value={radius}
         valueText={radiusText}

@@ -1,3 +1,4 @@
+import { listContextVolumes, measureContextRadius } from '@basswood/core/site';
 import { createStore } from 'zustand';
 import { defineSessionValue } from '~/features/editor/session/session-value';
 
@@ -9,6 +10,8 @@ interface MapState {
   selectedBuildingId: string | null;
 }
 
-export const getMapStore = defineSessionValue(() =>
-  createStore<MapState>(() => ({ radius: DEFAULT_RADIUS, selectedBuildingId: null })),
-);
+export const getMapStore = defineSessionValue((session) => {
+  const volumes = listContextVolumes(session.getDocument());
+  const radius = volumes.length > 0 ? measureContextRadius(volumes) : DEFAULT_RADIUS;
+  return createStore<MapState>(() => ({ radius, selectedBuildingId: null }));
+});

@@ -15,6 +15,12 @@ import { useSession } from '~/features/editor/session/hooks';
 import { useSunResults, useSunState } from './hooks';
 import { getSunStore, selectBandWidth } from './sun-store';
 
+const REGION_CHOICES = [
+  { label: 'Nearest neighbours', regionScale: 1 },
+  { label: 'Twice as far', regionScale: 2 },
+  { label: 'Four times as far', regionScale: 4 },
+];
+
 interface ColorBarProps {
   scale: ColorScale;
   /** The accessible description. */
@@ -63,21 +69,28 @@ export function ChangeLegend(): ReactElement {
   );
 }
 
-/** Narrower bands show detail indoors, where no point gets more than a few hours. */
-export function BandWidthMenu(): ReactElement {
+/** Narrower bands show detail indoors, and a wider region reaches more neighbors. */
+export function ScaleMenu(): ReactElement {
   const sunStore = getSunStore(useSession());
   const chosenWidth = useSunState((state) => state.bandWidth);
-  const items = [null, ...BAND_WIDTHS_HOURS].map((bandWidth) => ({
-    label: bandWidth === null ? 'Fit to the day' : `Bands of ${formatDuration(bandWidth)}`,
+  const chosenScale = useSunState((state) => state.regionScale);
+  const regionItems = REGION_CHOICES.map(({ label, regionScale }) => ({
+    label,
+    isSelected: regionScale === chosenScale,
+    onSelect: () => sunStore.setState({ regionScale }),
+  }));
+  const bandItems = [null, ...BAND_WIDTHS_HOURS].map((bandWidth) => ({
+    label: bandWidth === null ? 'Bands to suit the day' : `Bands of ${formatDuration(bandWidth)}`,
     isSelected: bandWidth === chosenWidth,
+    hasDividerAbove: bandWidth === null,
     onSelect: () => sunStore.setState({ bandWidth }),
   }));
   return (
     <Menu
-      label="Scale"
-      items={items}
+      label="Reach and scale"
+      items={[...regionItems, ...bandItems]}
       className="-my-3"
-      renderTrigger={(openMenu) => <Button variant="link" label="Scale" onPress={openMenu} />}
+      renderTrigger={(openMenu) => <Button variant="link" label="Reach and scale" onPress={openMenu} />}
     />
   );
 }

@@ -98,7 +98,7 @@ export function SunAreas(): ReactElement | null {
   const areas = useDocument((document) => document.scene.sunAreas);
   const loops = useDocument((document) => listOptionStrokes(document, optionId).filter(canBecomeSunArea));
   const canProbe = useEditorState(
-    (state) => state.isSunHoursVisible && state.tool === null && !state.comparison,
+    (state) => (state.isSunHoursVisible || !state.isWalking) && state.tool === null && !state.comparison,
   );
   const [isPicking, setIsPicking] = useState(false);
   const [editedArea, setEditedArea] = useState<SunArea | null>(null);

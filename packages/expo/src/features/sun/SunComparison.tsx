@@ -11,7 +11,7 @@ import { getPaneOptionId, type PaneRole } from '~/store/editor-store';
 import { DateControls } from './DateControls';
 import { toPercent } from './format';
 import { useProbeTaps, useSunResults, useSunState } from './hooks';
-import { ChangeLegend, HoursLegend, SunStatus } from './Legend';
+import { ChangeLegend, HoursLegend, ScaleMenu, SunStatus } from './Legend';
 import { MissingOrigin } from './MissingOrigin';
 import { getSunStore } from './sun-store';
 
@@ -58,7 +58,7 @@ function MapControls({ day }: { day: SunDay }): ReactElement {
       ) : (
         <>
           <HoursLegend />
-          <SunStatus caption={`Direct sun on ${formatDayAndMonth(day.date)}. Tap a point for its hours.`} />
+          <SunStatus caption={`Direct sun on ${formatDayAndMonth(day.date)}. Pick a point for its hours.`} />
         </>
       )}
     </View>
@@ -102,6 +102,7 @@ export function SunComparison(): ReactElement {
         <MapControls day={day} />
         <AreaTable />
         <DateControls day={day} />
+        <ScaleMenu />
       </View>
     );
   }
@@ -112,9 +113,12 @@ export function SunComparison(): ReactElement {
         <DateControls day={day} />
       </View>
       <View className="flex-1 gap-2">
-        <Text variant="heading" role="heading" aria-level={2}>
-          Sun areas
-        </Text>
+        <View className="flex-row items-center justify-between">
+          <Text variant="heading" role="heading" aria-level={2}>
+            Sun areas
+          </Text>
+          <ScaleMenu />
+        </View>
         <AreaTable />
       </View>
     </View>

@@ -23,6 +23,8 @@ function AreaCallouts(): ReactNode {
   const labels = sunAreas.map((area) => ({
     ...(isWide ? WIDE_CALLOUT_SIZE : COMPACT_CALLOUT_SIZE),
     point: getBoundsCenter(computeBounds(area.points)!),
+    // A callout stands beside its area, so it can stay until the area is much smaller than it.
+    subjectWidth: 2 * Math.sqrt(measureOutlineArea(area.points)),
   }));
 
   return useVisibleLabels(labels).map((index) => {

@@ -8,8 +8,8 @@ import { Panel, PanelSection } from '~/features/editor/panel/Panel';
 import { useEditorState, useSession } from '~/features/editor/session/hooks';
 import { useLayout } from '~/lib/use-layout';
 import { DateControls } from './DateControls';
-import { PROBE_HINT, useSunState } from './hooks';
-import { BandWidthMenu, HoursLegend, SunStatus } from './Legend';
+import { useSunState } from './hooks';
+import { HoursLegend, ScaleMenu, SunStatus } from './Legend';
 import { MissingOrigin } from './MissingOrigin';
 import { NorthControl } from './NorthControl';
 import { ProbeDetails } from './ProbeDetails';
@@ -28,10 +28,10 @@ function HoursControls(): ReactElement {
     <View className="gap-2">
       <View className="flex-row items-center justify-between">
         <Text variant="label">Hours of direct sun</Text>
-        <BandWidthMenu />
+        <ScaleMenu />
       </View>
       <HoursLegend />
-      <SunStatus caption={PROBE_HINT} />
+      <SunStatus caption="Pick a point to see what shades it." />
     </View>
   );
 }

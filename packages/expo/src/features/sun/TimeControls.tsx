@@ -62,6 +62,7 @@ export function TimeControls({ day }: { day: SunDay }): ReactElement {
             highlightedRange={daylightRange}
             onChange={(nextMinutes) => previewMinutes(session, nextMinutes)}
             onRelease={() => commitSunSetting(session)}
+            className="web:-outline-offset-8"
           />
           <View aria-hidden pointerEvents="none" className="-mt-2 flex-row justify-between px-1.5">
             {HOUR_LABELS.map((label) => (

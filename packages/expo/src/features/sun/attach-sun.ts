@@ -32,12 +32,12 @@ function readSunSetting(sunStudy: SunStudy | null, siteZone: SiteZone): SunSetti
   };
 }
 
-function computeRegion(session: EditorSession): StudyRegion {
+function computeRegion(session: EditorSession, scale: number): StudyRegion {
   const boundsList = listShownOptionIds(session.store.getState()).map(
     (optionId) => session.solids.getSolid(optionId).getBounds() ?? session.references?.getBounds(optionId),
   );
   const areaPoints = session.getDocument().scene.sunAreas.flatMap((area) => area.points);
-  return getStudyRegion(mergeBounds(boundsList), areaPoints);
+  return getStudyRegion(mergeBounds(boundsList), areaPoints, scale);
 }
 
 /** Returns `state` with its derived fields up to date. Each keeps its identity while it is unchanged. */
@@ -57,7 +57,7 @@ function deriveSunState(session: EditorSession, state: SunState): SunState {
     zone: setting.fixedOffset ?? findSiteZone(origin),
   };
   const isSameDay = state.day?.date === setting.date && shallow(site, state.day.site);
-  const region = computeRegion(session);
+  const region = computeRegion(session, state.regionScale);
   return {
     ...state,
     ...setting,

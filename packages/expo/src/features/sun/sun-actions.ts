@@ -1,4 +1,4 @@
-import { fitPose } from '@basswood/core/camera';
+import { getFieldOfView } from '@basswood/core/camera';
 import { canEditScene, type SunArea } from '@basswood/core/records';
 import { createSunStudyFields } from '@basswood/core/sun';
 import type { EditorSession } from '~/features/editor/session/types';
@@ -6,6 +6,7 @@ import { getSunStore, type SunSetting, type SunState } from './sun-store';
 
 /** A camera nearer than this fraction of the distance that frames the sun's path is studying a detail. */
 const DETAIL_DISTANCE_RATIO = 0.25;
+const PATH_FIT_MARGIN = 1.25;
 
 /** Shows a time during a drag, without saving it. */
 export function previewMinutes(session: EditorSession, minutes: number): void {
@@ -30,7 +31,7 @@ export function setSunMode(session: EditorSession, mode: SunState['mode']): void
   if (comparison) {
     session.store.setState({ comparison: { ...comparison, mode: mode === 'sunHours' ? mode : 'model' } });
   } else {
-    getSunStore(session).setState({ mode, probe: null });
+    getSunStore(session).setState({ mode });
   }
 }
 
@@ -49,11 +50,7 @@ export function revealSunPath(session: EditorSession): void {
   const pose = session.camera.getFinalPose();
   if (!region || pose.isOrthographic || session.store.getState().clipPlane) return;
   const { centerX, centerY, radius } = region;
-  const halfSide = 0.82 * radius;
-  const fittedPose = fitPose(pose, {
-    min: [centerX - halfSide, centerY - halfSide, 0],
-    max: [centerX + halfSide, centerY + halfSide, radius / 3],
-  });
-  const distanceRatio = pose.distance / fittedPose.distance;
-  if (distanceRatio > DETAIL_DISTANCE_RATIO && distanceRatio < 1) session.camera.animateToPose(fittedPose);
+  const distance = (PATH_FIT_MARGIN * radius) / Math.sin(getFieldOfView(pose) / 2);
+  if (pose.distance < DETAIL_DISTANCE_RATIO * distance || pose.distance >= distance) return;
+  session.camera.animateToPose({ ...pose, target: [centerX, centerY, radius / 4], distance });
 }

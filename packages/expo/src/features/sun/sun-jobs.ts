@@ -131,7 +131,7 @@ export function createSunJobLister(session: EditorSession): () => Job[] {
     const getBaselineId = (index: number): string | null =>
       index > 0 && comparisonView === 'change' ? mappedIds[0] : null;
     return [
-      ...mappedIds.flatMap((id) => (probe ? createProbeJob(id, day, probe) : [])),
+      ...listShownOptionIds(state).flatMap((id) => (probe ? createProbeJob(id, day, probe) : [])),
       ...mappedIds.map((id, index) => createMapJob(id, getBaselineId(index), day, region)),
       ...listAreaJobs(state, day),
     ];

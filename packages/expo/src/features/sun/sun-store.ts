@@ -26,6 +26,8 @@ export interface SunState extends SunSetting {
   comparisonView: 'hours' | 'change';
   /** In hours. Null suits it to the day's length. */
   bandWidth: number | null;
+  /** Multiplies the radius of the mapped region. */
+  regionScale: number;
   /** Replaces the scene's `northAngle` while its slider is dragged. */
   northPreview: number | null;
   probe: SurfacePoint | null;
@@ -57,6 +59,7 @@ export const getSunStore = defineSessionValue(() =>
     mode: 'shadows',
     comparisonView: 'hours',
     bandWidth: null,
+    regionScale: 1,
     northPreview: null,
     probe: null,
     day: null,

@@ -3,7 +3,7 @@ import { DataTexture, LinearFilter, ShaderMaterial, Vector2, Vector3, type Color
 import { createShaderColor } from '../shader-color';
 
 const MAX_BAND_COUNT = 7;
-/** A texel's red byte counts time steps, so it holds up to 21 hours exactly. */
+/** A texel's red byte counts time steps, up to 21 hours, and its green byte holds the fraction. */
 const LEVELS_PER_HOUR = 60 / FINE_STEP_MINUTES;
 /** The byte that stands for no change, in a map that has negative values. */
 const CHANGE_ZERO_LEVEL = 128;
@@ -12,7 +12,8 @@ const VERTEX_SHADER = /* glsl */ `
   #include <common>
   #include <clipping_planes_pars_vertex>
   attribute vec2 texel;
-  varying vec2 vTexel;
+  // Without centroid, a pixel on a face's edge would read the next tile of the atlas.
+  centroid varying vec2 vTexel;
   varying vec2 vPlanPosition;
   varying float vTone;
 
@@ -41,13 +42,13 @@ const FRAGMENT_SHADER = /* glsl */ `
   uniform vec3 region;
   uniform vec3 bandColors[${MAX_BAND_COUNT}];
   uniform float bandStarts[${MAX_BAND_COUNT}];
-  varying vec2 vTexel;
+  centroid varying vec2 vTexel;
   varying vec2 vPlanPosition;
   varying float vTone;
 
   void main() {
     // Values are interpolated before they are banded, so each band has a sharp edge at any zoom.
-    float level = 255.0 * texture2D(atlas, vTexel / atlasSize).r;
+    float level = dot(texture2D(atlas, vTexel / atlasSize).rg, vec2(255.0, 1.0));
     float levelsPerPixel = max(fwidth(level), 1e-4);
     vec4 diffuseColor = vec4(bandColors[0], 1.0);
     for (int band = 1; band < ${MAX_BAND_COUNT}; band++) {
@@ -86,8 +87,11 @@ export function createMapUniforms(scale: ColorScale, { centerX, centerY, radius 
 
 export function createAtlasTexture({ hours, width, height }: SunHoursAtlas, zeroLevel: number): DataTexture {
   const bytes = new Uint8ClampedArray(hours.length * 4);
-  for (let index = 0; index < hours.length; index++)
-    bytes[index * 4] = zeroLevel + hours[index] * LEVELS_PER_HOUR;
+  for (let index = 0; index < hours.length; index++) {
+    const level = zeroLevel + hours[index] * LEVELS_PER_HOUR;
+    bytes[index * 4] = level | 0;
+    bytes[index * 4 + 1] = (level % 1) * 255;
+  }
   const texture = new DataTexture(new Uint8Array(bytes.buffer), width, height);
   texture.minFilter = LinearFilter;
   texture.magFilter = LinearFilter;

@@ -19,12 +19,13 @@ const MAX_PAIR_LENGTH = 100;
 const HEMISPHERE_AFFIXES = /^([NSEW]?) ?(.*?) ?([NSEW]?)$/;
 // Only the last component may have a fraction.
 const ANGLE_PATTERNS = [
-  /^(\d+(?:[.,]\d+)?) ?°?$/,
+  /^(\d+(?:[.,]\d+)?|\.\d+) ?°?$/,
   /^(\d+)(?: ?[°:] ?| )(\d+(?:[.,]\d+)?) ?'?$/,
   /^(\d+)(?: ?[°:] ?| )(\d+)(?: ?[':] ?| )(\d+(?:[.,]\d+)?) ?"?$/,
 ];
 const PAIR_SEPARATOR = /[,;/ ]|(?=[NSEW])|(?<=[NSEW])/g;
-const MAP_LINK = /^(?:https?|geo):.*?(-?\d{1,3}\.\d+)(?:,|%2C|\/|~)(-?\d{1,3}\.\d+)/i;
+// The lookahead skips a zoom level that precedes the pair, as in `#map=16.5/60.17/24.94`.
+const MAP_LINK = /^(?:https?|geo):.*?(-?\d{1,3}\.\d+)(?:,|%2C|\/|~)(-?\d{1,3}\.\d+)(?!\d|\/-?\d)/i;
 
 function normalizeAngleText(text: string): string {
   return normalizeTypedText(text.replace(/[º˚]/g, '°').replace(/[()[\]\p{Cf}]/gu, '')).toUpperCase();

@@ -6,6 +6,8 @@ import { listSunSteps, type SunDay } from './sun-day';
 import { createLitCounter, isInsideSolid } from './sun-tracer';
 
 export interface PointSampler {
+  /** Every value is a multiple of this. */
+  stepHours: number;
   /** In hours. Zero at a buried point. */
   sampleValue(point: Vec3, normal: Vec3): number;
   isBuried(point: Vec3): boolean;
@@ -19,6 +21,7 @@ function createChangeSampler(
 ): PointSampler {
   const isBuried = (point: Vec3): boolean => before.isBuried(point) || after.isBuried(point);
   return {
+    stepHours: after.stepHours,
     isBuried,
     sampleValue(point, normal) {
       const change = after.sampleValue(point, normal) - before.sampleValue(point, normal);
@@ -36,6 +39,7 @@ export function* createPointSamplers(
 ): Task<{ ground: PointSampler; face: PointSampler }> {
   const countLitSteps = createLitCounter(listSunSteps(day, stepMinutes).map((step) => step.direction));
   const createHoursSampler = (occluders: Occluders): PointSampler => ({
+    stepHours: stepMinutes / 60,
     sampleValue: (point, normal) => (countLitSteps(occluders, point, normal) * stepMinutes) / 60,
     isBuried: (point) => isInsideSolid(occluders, point),
   });

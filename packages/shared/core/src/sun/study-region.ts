@@ -11,19 +11,24 @@ export interface StudyRegion {
 }
 
 /**
- * Returns a region round `designBounds` with room for its shade and for `extraPoints`. It is rounded, so that
+ * Returns a region round `designBounds` with room for its shade and for `extraPoints`. `scale` widens it. It is rounded, so that
  * most edits leave it unchanged.
  */
-export function getStudyRegion(designBounds: Bounds | null, extraPoints: readonly Vec3[]): StudyRegion {
+export function getStudyRegion(
+  designBounds: Bounds | null,
+  extraPoints: readonly Vec3[],
+  scale = 1,
+): StudyRegion {
   const [x, y] = designBounds ? getBoundsCenter(designBounds) : [0, 0];
   let radius = EMPTY_REGION_RADIUS;
   if (designBounds) {
     const planRadius = Math.hypot(designBounds.max[0] - x, designBounds.max[1] - y);
-    radius = planRadius + Math.max(MIN_MARGIN, 0.3 * planRadius, 0.7 * designBounds.max[2]);
+    radius = planRadius + Math.max(MIN_MARGIN, 0.3 * planRadius, 0.9 * designBounds.max[2]);
   }
   for (const point of extraPoints)
     radius = Math.max(radius, Math.hypot(point[0] - x, point[1] - y) + MIN_MARGIN);
 
+  radius *= scale;
   const step = 2 ** Math.floor(Math.log2(radius / 16));
   const roundToStep = (value: number): number => Math.round(value / step) * step;
   return { centerX: roundToStep(x), centerY: roundToStep(y), radius: roundToStep(radius + step) };

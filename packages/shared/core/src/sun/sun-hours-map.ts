@@ -5,6 +5,7 @@ import { MIN_CHANGE_HOURS } from './color-scale';
 import type { ShadingGeometry } from './occluders';
 import { createPointSamplers, type PointSampler } from './point-samplers';
 import { createRowSampler, INTERPOLATION_REACH, type SampleGrid } from './sample-grid';
+import { smoothValues } from './smoothing';
 import { measureDistanceOutside, type StudyRegion } from './study-region';
 import { FINE_STEP_MINUTES, type SunDay } from './sun-day';
 
@@ -107,6 +108,9 @@ function* sampleTile(
     atlas.hours[(top + row) * atlas.width + left + column] = isFilled ? fillValue : values[index];
     if (column === 0 || fillValue !== 0) yield 1;
   }
+  const size = { columnCount: grid.columns.count, rowCount: grid.rows.count };
+  const rectangle = { firstIndex: top * atlas.width + left, rowStride: atlas.width, ...size };
+  yield* smoothValues(atlas.hours, rectangle, sampler.stepHours);
   return values;
 }
 
