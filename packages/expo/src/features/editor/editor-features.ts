@@ -1,5 +1,7 @@
 import { compareFeature } from '~/features/compare/feature';
 import { componentsFeature } from '~/features/components/feature';
+import { exportFeature } from '~/features/export/feature';
+import { importFeature } from '~/features/import/feature';
 import { inspectorFeature } from '~/features/inspector/feature';
 import { mapFeature } from '~/features/map/feature';
 import { optionsFeature } from '~/features/options/feature';
@@ -22,6 +24,8 @@ export const EDITOR_FEATURES: readonly EditorFeature[] = [
   { attach: attachThumbnailUpload },
   { attach: (session) => getWalkController(session).attach() },
   { panels: { share: SharePanel } },
+  importFeature,
+  exportFeature,
   mapFeature,
   sunFeature,
   sectionFeature,

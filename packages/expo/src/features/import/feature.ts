@@ -1,0 +1,3 @@
+import type { EditorFeature } from '~/features/editor/session/types';
+
+export const importFeature: EditorFeature = {};
