@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openSceneClient } from '~/lib/sync/open-scene-client';
 import {
   createUser,
   disconnectNetwork,
@@ -50,6 +51,21 @@ test('signing out revokes the token', async () => {
 
   await expectText('Send me a code');
   await expect(user.trpc.account.get.query()).rejects.toMatchObject({ data: { httpStatus: 401 } });
+});
+
+test('signing out warns of unsent edits', async () => {
+  const user = await openSettings();
+  const [scene] = await user.trpc.scenes.list.query();
+  const client = openSceneClient(scene.id, user.userId);
+  await waitFor(() => expect(client.getStatus().phase).toBe('open'));
+
+  await server.restart(async () => {
+    client.submitEdits([{ op: 'update', entity: 'scene', fields: { northAngle: 30 } }], { label: 'North' });
+    client.close();
+    await pressControl('Sign out');
+
+    await expectText(/1 edit has not reached the server/);
+  });
 });
 
 test('deleting the account first says what is deleted', async () => {

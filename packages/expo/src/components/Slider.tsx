@@ -101,7 +101,7 @@ export function Slider({
         })}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         className={clsx(
-          'h-touch justify-center rounded-field',
+          'h-touch justify-center rounded-full web:outline-offset-[-6px]',
           isDisabled ? 'opacity-50' : 'web:cursor-pointer',
           className,
         )}

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { IconButton } from '~/components/IconButton';
 import { TextField } from '~/components/TextField';
-import { View } from 'react-native';
 import type { SceneSummary } from './scene-list';
 import { SceneGrid } from './SceneGrid';
 import { searchScenes } from './search-scenes';
@@ -19,36 +18,39 @@ export function SceneBrowser({ scenes, contentWidth }: SceneBrowserProps): React
   const deferredQuery = useDeferredValue(query);
   const matchingScenes = useMemo(() => searchScenes(scenes, deferredQuery), [scenes, deferredQuery]);
 
-  return (
-    <>
-      {(scenes.length >= MIN_SEARCHABLE_SCENE_COUNT || query !== '') && (
-        <View className="self-center py-2" style={{ width: contentWidth }}>
-          <TextField
-            label="Search scenes"
-            isLabelHidden
-            placeholder="Search scenes"
-            icon="magnify"
-            enterKeyHint="search"
-            autoCorrect={false}
-            autoComplete="off"
-            value={query}
-            onChangeText={setQuery}
-            trailing={
-              query !== '' && (
-                <IconButton
-                  icon="close"
-                  label="Clear search"
-                  variant="flat"
-                  tone="muted"
-                  className="-mr-3"
-                  onPress={() => setQuery('')}
-                />
-              )
-            }
+  const searchField = (
+    <TextField
+      label="Search scenes"
+      isLabelHidden
+      placeholder="Search scenes"
+      icon="magnify"
+      enterKeyHint="search"
+      autoCorrect={false}
+      autoComplete="off"
+      value={query}
+      onChangeText={setQuery}
+      trailing={
+        query !== '' && (
+          <IconButton
+            icon="close"
+            label="Clear search"
+            variant="flat"
+            tone="muted"
+            className="-mr-3"
+            onPress={() => setQuery('')}
           />
-        </View>
-      )}
-      <SceneGrid scenes={matchingScenes} contentWidth={contentWidth} />
-    </>
+        )
+      }
+      className="px-2.5 py-2 lg:w-1/3"
+    />
+  );
+  const isSearchable = scenes.length >= MIN_SEARCHABLE_SCENE_COUNT || query !== '';
+
+  return (
+    <SceneGrid
+      scenes={matchingScenes}
+      contentWidth={contentWidth}
+      header={isSearchable ? searchField : undefined}
+    />
   );
 }

@@ -15,9 +15,11 @@ const WINDOW_SIZE = 5;
 interface SceneGridProps {
   scenes: SceneSummary[];
   contentWidth: number;
+  /** Scrolls with the cards. */
+  header?: ReactElement;
 }
 
-export function SceneGrid({ scenes, contentWidth }: SceneGridProps): ReactElement {
+export function SceneGrid({ scenes, contentWidth, header }: SceneGridProps): ReactElement {
   const [action, setAction] = useState<SceneAction | null>(null);
   const refresh = useMutation({ mutationFn: refreshSceneList });
   const now = useCurrentMinute();
@@ -38,6 +40,7 @@ export function SceneGrid({ scenes, contentWidth }: SceneGridProps): ReactElemen
             <SceneCard scene={item} now={now} onAction={setAction} />
           </View>
         )}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <StateMessage
             kind="empty"

@@ -37,12 +37,7 @@ export function EmailStep({ initialEmail, isInvited, onCodeSent }: EmailStepProp
 
   return (
     <>
-      <StepHeading
-        title="Basswood"
-        message={
-          isInvited ? 'Sign in to join the scene you were invited to.' : 'Study models you build together.'
-        }
-      />
+      <StepHeading title="Basswood" message={getGreeting(isInvited, hasExpired)} />
       {!isWide && !isLandscape && (
         <ModelIllustration name="courtyardBlock" className="max-h-96 min-h-24 grow" />
       )}
