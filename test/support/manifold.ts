@@ -24,7 +24,7 @@ export function readAndDelete<Value extends { delete(): void }, Output>(
 export function createManifoldPrism(volume: Volume, world: Transform = volume.transform): Manifold {
   const { dims, profile, holes } = volume;
   const local = profile
-    ? readAndDelete(new manifoldModule.CrossSection([profile, ...(holes ?? [])], 'EvenOdd'), (section) =>
+    ? readAndDelete(manifoldModule.CrossSection.evenOdd([profile, ...(holes ?? [])]), (section) =>
         section.extrude(dims.z),
       )
     : manifoldModule.Manifold.cube([dims.x, dims.y, dims.z]);
