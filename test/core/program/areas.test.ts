@@ -176,6 +176,14 @@ describe('the table', () => {
     ]);
   });
 
+  it('has no total target while a type in use lacks one', () => {
+    const types = DEFAULT_PROGRAM_TYPES.map((type) =>
+      type.key === 'Office' ? { ...type, targetArea: 500 } : type,
+    );
+    expect(buildProgramTable(measureProgram(createBlock()), types).totalTargetArea).toBe(500);
+    expect(buildProgramTable(measureProgram(createBlock(), core), types).totalTargetArea).toBeNull();
+  });
+
   it('lists a type that the scene does not define', () => {
     expect(buildTable(createBlock({ programType: 'Hotel' })).rows).toMatchObject([
       { type: { name: 'Hotel' }, area: 300 },

@@ -26,6 +26,11 @@ describe('the site outline', () => {
     ]);
   });
 
+  it('offers a loop once when several options have a copy of it', () => {
+    const loop = createLoop(createRectangle(0, 0, 5, 4));
+    expect(listSiteOutlines([loop, { ...loop, id: 'copy', optionId: 'option-2' }])).toHaveLength(1);
+  });
+
   it('offers neither an open line nor a loop on a wall', () => {
     const openLine = createStroke([
       [0, 0, 0],

@@ -1,6 +1,7 @@
 import { getTypeArea, listProgramTypes } from '@basswood/core/program';
 import { convertArea } from '@basswood/core/units';
 import type { ReactElement } from 'react';
+import { Text } from '~/components/Text';
 import { useUnits } from '~/features/editor/session/hooks';
 import { useProgramTypes } from '~/features/program/hooks';
 import { ComparisonTable, type ComparisonRow } from './ComparisonTable';
@@ -38,5 +39,12 @@ export function AreaComparison(): ReactElement {
     },
     ...[createTypeRow('Unassigned', null)].filter(hasArea),
   ];
+  if (!rows.some(hasArea)) {
+    return (
+      <Text tone="muted" className="py-2">
+        Neither option has floor area yet. Boxes, extrusions and slabs count once they have a program type.
+      </Text>
+    );
+  }
   return <ComparisonTable label="Area by type" firstColumnTitle="Type" unit={`${units}²`} rows={rows} />;
 }

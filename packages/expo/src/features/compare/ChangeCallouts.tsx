@@ -1,4 +1,5 @@
 import { COLORS, SIZES } from '@basswood/config/tokens';
+import type { ScreenPoint } from '@basswood/core/camera';
 import { findRegionAnchor, type ChangeRegion } from '@basswood/core/compare';
 import type { Vec3 } from '@basswood/core/math';
 import { clsx } from 'clsx';
@@ -11,12 +12,13 @@ import { useEditorState, useUnits } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
-import type { ScreenPoint } from '~/three/camera/view-projection';
 import { placeCallouts } from './callout-layout';
 import { formatVolumeDifference } from './figure-text';
 import { useComparisonState } from './hooks';
 
-const MAX_CALLOUT_COUNTS = { wide: 6, phone: 3 };
+const WIDE_LAYOUT = { maxCount: 6, rightMargin: 0 };
+/** The margin keeps labels clear of the view controls. */
+const PHONE_LAYOUT = { maxCount: 3, rightMargin: 56 };
 const DOT_RADIUS = 3.5;
 
 interface Callout {
@@ -72,7 +74,7 @@ function CalloutLabel({ region, anchor, offset }: Callout & { offset: ScreenPoin
 /** Labels the largest regions of added and removed solid. It re-renders only when a label changes side. */
 export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactElement {
   const pane = usePane();
-  const maxCount = MAX_CALLOUT_COUNTS[useEditorLayout().isWide ? 'wide' : 'phone'];
+  const { maxCount, rightMargin } = useEditorLayout().isWide ? WIDE_LAYOUT : PHONE_LAYOUT;
   const regions = useComparisonState((state) => state.change?.regions);
   const clipPlane = useEditorState((state) => state.clipPlane);
   const [offsets, setOffsets] = useState<(ScreenPoint | null)[]>([]);
@@ -91,14 +93,18 @@ export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactE
     function updateOffsets(): void {
       const { width, height, projectPoint } = pane.getView();
       const anchors = callouts.map(({ anchor }) => projectPoint(anchor));
-      const next = placeCallouts(anchors, { width, height, top: controlsTop + SIZES.touchTarget });
+      const next = placeCallouts(anchors, {
+        width: width - rightMargin,
+        height,
+        top: controlsTop + SIZES.touchTarget,
+      });
       setOffsets((current) =>
         next.every((offset, index) => shallow(offset, current[index])) ? current : next,
       );
     }
     updateOffsets();
     return pane.subscribe(updateOffsets);
-  }, [pane, callouts, controlsTop]);
+  }, [pane, callouts, controlsTop, rightMargin]);
 
   return (
     <>

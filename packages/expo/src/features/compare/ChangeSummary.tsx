@@ -1,11 +1,12 @@
-import { convertArea, formatSignedNumber } from '@basswood/core/units';
+import { measureHeight } from '@basswood/core/program';
+import { convertArea, formatNumber, formatSignedNumber, METRES_PER_UNIT } from '@basswood/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '~/components/Text';
-import { useUnits } from '~/features/editor/session/hooks';
+import { useSolidValue, useUnits } from '~/features/editor/session/hooks';
 import { FigureLine } from '~/features/program/FigureLine';
 import { ChangeSwatch } from './ChangeSwatch';
-import { formatDifference, formatVolumeDifference, PENDING_TEXT } from './figure-text';
+import { chooseDecimals, formatDifference, formatVolumeDifference, PENDING_TEXT } from './figure-text';
 import { useComparedOption, useComparisonState } from './hooks';
 
 export function AreaHeadline(): ReactElement {
@@ -13,14 +14,15 @@ export function AreaHeadline(): ReactElement {
   const before = useComparedOption('before');
   const after = useComparedOption('after');
   const difference = after.program.total - before.program.total;
+  const differenceText = formatDifference(convertArea(difference, units));
   return (
     <View accessible role="status">
       <Text variant="caption" weight="bold" numberOfLines={1}>
         Gross floor area, {after.shortName} against {before.shortName}
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="title">{`${formatDifference(convertArea(difference, units))} ${units}²`}</Text>
-        {before.program.total > 0 && (
+        <Text variant="title">{`${differenceText} ${units}²`}</Text>
+        {before.program.total > 0 && differenceText !== '0' && (
           <Text
             tone="muted"
             weight="bold"
@@ -42,6 +44,20 @@ function useSolidChangeTexts(): Record<'added' | 'removed' | 'net', string> {
   };
 }
 
+function HeightLine(): ReactElement {
+  const units = useUnits();
+  const before = useSolidValue(useComparedOption('before').optionId, measureHeight) / METRES_PER_UNIT[units];
+  const after = useSolidValue(useComparedOption('after').optionId, measureHeight) / METRES_PER_UNIT[units];
+  const heightTexts = new Set([before, after].map((height) => formatNumber(height, chooseDecimals(height))));
+  return (
+    <FigureLine
+      label="Height"
+      detail={`${[...heightTexts].join(' to ')} ${units}`}
+      value={`${formatDifference(after - before)} ${units}`}
+    />
+  );
+}
+
 export function SolidChangeLines(): ReactElement {
   const texts = useSolidChangeTexts();
   return (
@@ -52,6 +68,7 @@ export function SolidChangeLines(): ReactElement {
       <FigureLine label="Added solid" value={texts.added} leading={<ChangeSwatch kind="added" />} />
       <FigureLine label="Removed solid" value={texts.removed} leading={<ChangeSwatch kind="removed" />} />
       <FigureLine label="Net volume" value={texts.net} />
+      <HeightLine />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { AreaHeadline, SolidChangeBadges, SolidChangeLines } from './ChangeSumma
 import { FigureTabs } from './FigureTabs';
 
 /** Parts of a phone's height. */
-const TABS_HEIGHT_RATIO = 0.3;
+const TABS_HEIGHT_RATIOS = { portrait: 0.31, landscape: 0.28 };
 const SUN_HEIGHT_RATIO = 0.2;
 
 function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
@@ -25,7 +25,7 @@ function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
         </ScrollView>
       ) : (
         <View className="flex-1 flex-row gap-9 pl-10 pr-gutter pt-3">
-          <View className="w-[300px] gap-6 pt-3">
+          <View className="w-[300px] justify-between pb-[29px] pt-3">
             <AreaHeadline />
             <SolidChangeLines />
           </View>
@@ -37,7 +37,7 @@ function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
 }
 
 function PhoneFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
-  const { width, height } = useLayout();
+  const { width, height, isLandscape } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   if (isSunHours) {
     return (
@@ -64,7 +64,10 @@ function PhoneFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
         />
       </View>
       {isExpanded && (
-        <View className="border-t border-hairline" style={{ height: Math.round(height * TABS_HEIGHT_RATIO) }}>
+        <View
+          className="border-t border-hairline"
+          style={{ height: Math.round(height * TABS_HEIGHT_RATIOS[isLandscape ? 'landscape' : 'portrait']) }}
+        >
           <FigureTabs />
         </View>
       )}

@@ -24,7 +24,11 @@ export function CompareModeSwitch(): ReactElement {
       <RaisedFrame
         role="group"
         aria-label="Compare mode"
-        className={clsx('h-touch shrink flex-row rounded-full px-[3px]', isStacked && 'grow')}
+        className={clsx(
+          'h-touch shrink flex-row rounded-full px-[3px]',
+          isStacked && 'grow',
+          isWide && 'w-[330px]',
+        )}
       >
         {MODES.map(({ mode, label }) => (
           <PillSegment
@@ -32,7 +36,7 @@ export function CompareModeSwitch(): ReactElement {
             label={label}
             isSelected={mode === currentMode}
             onPress={() => updateComparison(session, { mode })}
-            className={clsx('shrink grow', isWide && 'min-w-[106px]')}
+            className="shrink grow"
           />
         ))}
       </RaisedFrame>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '~/components/Button';
@@ -57,11 +58,10 @@ export function ComparePaneOverlay(): ReactElement | null {
   const isAfter = role === 'after';
   const hasSideDivider = isSplit && !isWide && !isStacked;
   const position = {
-    top: isSplit && isStacked && isAfter ? DIVIDER_MARGIN : contentTop,
+    top: isSplit && isStacked ? DIVIDER_MARGIN : contentTop,
     left: hasSideDivider && isAfter ? DIVIDER_MARGIN : margins.left,
     right: hasSideDivider && !isAfter ? DIVIDER_MARGIN : margins.right,
   };
-  const CloseButton = isWide ? Button : IconButton;
 
   return (
     <>
@@ -71,11 +71,11 @@ export function ComparePaneOverlay(): ReactElement | null {
           label={`${PANE_NAMES[role]} option`}
           optionId={optionId}
           onChange={(id) => setPaneOption(session, role, id)}
-          className="mr-auto max-w-72 shrink"
+          className={clsx('shrink', isWide ? 'max-w-72' : 'max-w-52', (isWide || !isSplit) && 'mr-auto')}
         />
-        {!isWide && <PaneSizeControls role={role} />}
-        {!isStacked && (isAfter || !isSplit) && (
-          <CloseButton icon="close" label="Close compare" onPress={() => closeComparison(session)} />
+        {(!isWide || !isSplit) && <PaneSizeControls role={role} />}
+        {isWide && (isAfter || !isSplit) && (
+          <Button icon="close" label="Close compare" onPress={() => closeComparison(session)} />
         )}
       </View>
     </>

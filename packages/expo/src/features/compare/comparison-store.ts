@@ -7,11 +7,11 @@ import {
   type OptionChange,
   type VolumeChange,
 } from '@basswood/core/compare';
-import type { Task } from '@basswood/core/sun';
+import type { Task } from '@basswood/core/tasks';
 import { createStore } from 'zustand';
 import { defineSessionValue } from '~/features/editor/session/session-value';
 import type { EditorSession } from '~/features/editor/session/types';
-import { createJobRunner, type Job } from '~/features/sun/job-runner';
+import { createJobRunner, type Job } from '~/lib/job-runner';
 
 /** Each result is null until it is first computed for the two options, and then lags an edit by a moment. */
 export interface ComparisonState {

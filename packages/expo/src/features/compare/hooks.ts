@@ -6,7 +6,8 @@ import { useDocument, useEditorState, useSession, useSolidValue } from '~/featur
 import { getPaneOptionId } from '~/store/editor-store';
 import { getComparisonStore, type ComparisonState } from './comparison-store';
 
-export interface ComparedOption {
+interface ComparedOption {
+  optionId: string;
   name: string;
   shortName: string;
   program: Program;
@@ -21,6 +22,7 @@ export function useComparedOption(role: 'before' | 'after'): ComparedOption {
   const options = useDocument(listOptions);
   const name = options.find((option) => option.id === optionId)?.name ?? '';
   return {
+    optionId,
     name,
     shortName: abbreviateOptionName(name, options),
     program: useSolidValue(optionId, programOf),

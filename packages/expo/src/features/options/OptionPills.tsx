@@ -1,6 +1,4 @@
-import { clampValue } from '@basswood/core/math';
-import { abbreviateOptionName } from '@basswood/core/options';
-import { listOptions, type Option } from '@basswood/core/records';
+import { listOptions } from '@basswood/core/records';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,21 +7,25 @@ import { IconButton } from '~/components/IconButton';
 import { RaisedFrame } from '~/components/RaisedFrame';
 import { useCanEdit, useDocument, useEditorState, useSession } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
+import { useLayout } from '~/lib/use-layout';
 import { openComparison, submitDuplicateOption } from './option-actions';
+import { layOutPills } from './pill-layout';
 import { PillSegment } from './PillSegment';
 
-const MAX_PILL_COUNT = 3;
+/** What the other controls in the same row of the top bar take, in layout points. */
+const RESERVED_WIDTHS = { wide: 820, stacked: 124, landscape: 480 };
+const MAX_WIDTH = 520;
 
-/** Returns the current option and its neighbors. */
-function listVisibleOptions(options: Option[], optionId: string): Option[] {
-  const currentIndex = options.findIndex((option) => option.id === optionId);
-  const startIndex = clampValue(currentIndex - 1, 0, Math.max(0, options.length - MAX_PILL_COUNT));
-  return options.slice(startIndex, startIndex + MAX_PILL_COUNT);
+function usePillsWidth(): number {
+  const { isWide, isStacked } = useEditorLayout();
+  const phoneWidth = isStacked ? RESERVED_WIDTHS.stacked : RESERVED_WIDTHS.landscape;
+  return Math.min(MAX_WIDTH, useLayout().width - (isWide ? RESERVED_WIDTHS.wide : phoneWidth));
 }
 
 export function OptionPills(): ReactElement | null {
   const session = useSession();
   const { isWide, isStacked } = useEditorLayout();
+  const pillsWidth = usePillsWidth();
   const canEdit = useCanEdit();
   const options = useDocument(listOptions);
   const optionId = useEditorState((state) => state.optionId);
@@ -31,9 +33,8 @@ export function OptionPills(): ReactElement | null {
   const hasOptionList = useEditorState((state) => state.panel === 'program' || state.panel === 'options');
   if (isStacked && hasOptionList) return null;
 
-  const visibleOptions = listVisibleOptions(options, optionId);
-  const hiddenCount = options.length - visibleOptions.length;
-  const isCrowded = !isWide && options.length > 2;
+  const pills = layOutPills(options, optionId, pillsWidth);
+  const hiddenCount = options.length - pills.length;
   const openPanel = (): void => session.store.setState({ panel: 'options' });
   const CompareButton = isWide ? Button : IconButton;
 
@@ -42,22 +43,26 @@ export function OptionPills(): ReactElement | null {
       <RaisedFrame
         role="group"
         aria-label="Options"
-        className={clsx('h-touch shrink flex-row rounded-full pl-[3px]', !canEdit && 'pr-[3px]')}
+        className={clsx(
+          'h-touch shrink flex-row rounded-full pl-[3px]',
+          !canEdit && 'pr-[3px]',
+          isStacked && options.length > 1 && 'grow',
+        )}
       >
-        {visibleOptions.map(({ id, name }) => (
+        {pills.map(({ id, name, label }) => (
           <PillSegment
             key={id}
-            label={isCrowded && id !== optionId ? abbreviateOptionName(name, options) : name}
+            label={label}
             accessibilityLabel={name}
             isSelected={id === optionId}
             onPress={id === optionId ? openPanel : () => session.switchOption(id)}
-            className="max-w-44 shrink"
+            className={clsx('shrink grow', !isStacked && 'max-w-44')}
           />
         ))}
         {hiddenCount > 0 && (
           <PillSegment
-            label={isWide ? `${hiddenCount} more` : '…'}
-            accessibilityLabel={`All ${options.length} options`}
+            label={`${hiddenCount} more`}
+            accessibilityLabel={`${hiddenCount} more: show all options`}
             onPress={openPanel}
           />
         )}

@@ -46,7 +46,7 @@ export function AuditPanel({ audit, onChange }: AuditPanelProps): ReactElement {
       iconFill={color}
       action={<Button label="All types" variant="link" onPress={() => onChange(null)} />}
     >
-      <View className="-mt-px px-gutter">
+      <View className="-mt-px px-gutter pb-2">
         <BreakdownLines breakdown={summary} />
       </View>
       <PanelSection title="Volumes">

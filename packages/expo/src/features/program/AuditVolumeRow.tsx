@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useUnits } from '~/features/editor/session/hooks';
-import { describeDeductions } from './area-text';
+import { chooseBreakdownDecimals, describeDeductions } from './area-text';
 import { PagedList } from './PagedList';
 import { PressableRow } from './PressableRow';
 
@@ -21,8 +21,9 @@ interface AreaRowProps {
 
 function AreaRow({ title, detail, breakdown, icon, isSelected, onPress }: AreaRowProps): ReactElement {
   const units = useUnits();
-  const areaText = formatArea(breakdown.area, units, 1);
-  const details = [detail, ...describeDeductions(breakdown, units)];
+  const decimals = chooseBreakdownDecimals(breakdown, units);
+  const areaText = formatArea(breakdown.area, units, decimals);
+  const details = [detail, ...describeDeductions(breakdown, units, decimals)];
   return (
     <PressableRow label={[title, areaText, ...details].join(', ')} isSelected={isSelected} onPress={onPress}>
       <View className="flex-row items-center gap-1.5">
@@ -56,7 +57,7 @@ export function AuditVolumeRow({ volumeArea, audit, onChange }: AuditVolumeRowPr
     <View className="border-t border-hairline py-0.5">
       <AreaRow
         title={getVolumeLabel(volume)}
-        detail={`${formatCount(floors.length, 'floor')} × ${formatArea(footprint, units, 1)}`}
+        detail={`${formatCount(floors.length, 'floor')} × ${formatArea(footprint, units, chooseBreakdownDecimals(floors[0], units))}`}
         breakdown={volumeArea}
         icon={isExpanded ? 'chevron-down' : 'chevron-right'}
         isSelected={isExpanded && audit.floorIndex === undefined}

@@ -1,3 +1,4 @@
+import { SIZES } from '@basswood/config/tokens';
 import { abbreviateOptionName } from '@basswood/core/options';
 import type { OptionProgram } from '@basswood/core/program';
 import { formatArea } from '@basswood/core/units';
@@ -5,13 +6,13 @@ import type { ReactElement } from 'react';
 import { SegmentedControl } from '~/components/SegmentedControl';
 import { useEditorState, useSession, useUnits } from '~/features/editor/session/hooks';
 import { OptionPicker } from '~/features/options/OptionPicker';
+import { estimatePillsWidth } from '~/features/options/pill-layout';
 
-/** The width of the panel in characters, and what each segment's padding takes of it. */
-const ROW_CHARACTER_COUNT = 38;
-const SEGMENT_PADDING_CHARACTER_COUNT = 5;
+const SEGMENT_MARGIN = 6;
+const ROW_WIDTH = SIZES.panelWidth - 2 * SIZES.gutter;
 
 function canFitSegments(labels: string[]): boolean {
-  return labels.join('').length + labels.length * SEGMENT_PADDING_CHARACTER_COUNT <= ROW_CHARACTER_COUNT;
+  return estimatePillsWidth(labels) + labels.length * SEGMENT_MARGIN <= ROW_WIDTH;
 }
 
 /** Segments with the fullest labels that fit, or else a menu. */

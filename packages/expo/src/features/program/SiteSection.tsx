@@ -1,7 +1,6 @@
-import type { OptionSolid } from '@basswood/core/kernel';
 import type { Ring } from '@basswood/core/math';
 import { listSiteOutlines, measureFootprint, measureSiteArea } from '@basswood/core/program';
-import { listOptionStrokes, type SceneDocument } from '@basswood/core/records';
+import type { SceneDocument } from '@basswood/core/records';
 import { formatArea, formatNumber } from '@basswood/core/units';
 import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +13,6 @@ import {
   useDocument,
   useEditorState,
   useSession,
-  useSolidValue,
   useUnits,
 } from '~/features/editor/session/hooks';
 import { FigureLine } from './FigureLine';
@@ -23,11 +21,11 @@ import { submitSiteOutline } from './program-actions';
 function SiteFigures({ outline, floorArea }: { outline: Ring; floorArea: number }): ReactElement {
   const units = useUnits();
   const optionId = useEditorState((state) => state.optionId);
-  const measureSiteFootprint = useCallback(
-    (solid: OptionSolid) => measureFootprint(solid, outline),
-    [outline],
+  const { solids } = useSession();
+  // The footprint is not incremental, so it follows finished gestures and not each step of a drag.
+  const footprint = useDocument(
+    useCallback(() => measureFootprint(solids.getSolid(optionId), outline), [solids, optionId, outline]),
   );
-  const footprint = useSolidValue(optionId, measureSiteFootprint);
   const siteArea = measureSiteArea(outline);
   const divideBySiteArea = (area: number): number => (siteArea > 0 ? area / siteArea : 0);
   return (
@@ -43,17 +41,15 @@ function SiteFigures({ outline, floorArea }: { outline: Ring; floorArea: number 
   );
 }
 
-/** Offers the current option's closed sketch loops, largest first. */
+/** The site belongs to the whole scene, so a loop of any option can outline it. */
+function listSceneOutlines({ strokes }: SceneDocument): ReturnType<typeof listSiteOutlines> {
+  return listSiteOutlines([...strokes.values()]);
+}
+
 const OutlineMenu = memo(function OutlineMenu({ label }: { label: string }): ReactElement {
   const session = useSession();
   const units = useUnits();
-  const optionId = useEditorState((state) => state.optionId);
-  const outlines = useDocument(
-    useCallback(
-      (document: SceneDocument) => listSiteOutlines(listOptionStrokes(document, optionId)),
-      [optionId],
-    ),
-  );
+  const outlines = useDocument(listSceneOutlines);
   const loopItems = outlines.map(({ outline, area }) => ({
     label: `Loop of ${formatArea(area, units)}`,
     icon: 'vector-polygon' as const,

@@ -1,6 +1,6 @@
 import type { AreaSummary, AuditScope, ProgramTable } from '@basswood/core/program';
 import type { Units } from '@basswood/core/records';
-import { formatArea, formatCount, formatNumber } from '@basswood/core/units';
+import { convertArea, formatArea, formatCount, formatNumber } from '@basswood/core/units';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +11,9 @@ import { TargetBar } from './AreaBars';
 import { PressableRow } from './PressableRow';
 
 const CELL_CLASSES = 'min-w-16 pl-1 text-right';
+
+/** A longer figure needs smaller type to fit its column. */
+const MAX_BODY_SIZE_FIGURE = 99_999;
 
 interface Cell {
   title: 'Target' | 'Difference' | 'Share';
@@ -33,12 +36,21 @@ interface TypeRowProps {
   /** The cells after the area. */
   cells: Cell[];
   isTotal?: boolean;
+  figureVariant: 'body' | 'label';
   onPress(): void;
   /** Fills the second line, before the floor count. */
   children?: ReactNode;
 }
 
-function TypeRow({ name, summary, cells, isTotal = false, onPress, children }: TypeRowProps): ReactElement {
+function TypeRow({
+  name,
+  summary,
+  cells,
+  isTotal = false,
+  figureVariant,
+  onPress,
+  children,
+}: TypeRowProps): ReactElement {
   const units = useUnits();
   const floorsText = formatCount(summary.floorCount, 'floor');
   const cellLabels = cells.flatMap(({ title, text }) =>
@@ -51,16 +63,17 @@ function TypeRow({ name, summary, cells, isTotal = false, onPress, children }: T
         label={[name, formatArea(summary.area, units), floorsText, ...cellLabels].join(', ')}
         onPress={onPress}
       >
-        <View className="flex-row">
+        <View className="flex-row items-baseline">
           <Text weight={weight} numberOfLines={1} className="flex-1">
             {name}
           </Text>
-          <Text weight="heavy" className={CELL_CLASSES}>
+          <Text variant={figureVariant} weight="heavy" className={CELL_CLASSES}>
             {formatAreaCell(summary.area, units)}
           </Text>
           {cells.map(({ title, text }) => (
             <Text
               key={title}
+              variant={figureVariant}
               weight={weight}
               tone={isTotal || title === 'Difference' ? 'ink' : 'muted'}
               className={CELL_CLASSES}
@@ -109,10 +122,13 @@ export function TypeTable({
   onSelect,
 }: TypeTableProps): ReactElement {
   const units = useUnits();
+  const hasTargets = rows.some(({ type }) => type.targetArea !== null);
+  const largestFigure = convertArea(Math.max(total.area, totalTargetArea ?? 0), units);
+  const figureVariant = largestFigure > MAX_BODY_SIZE_FIGURE ? 'label' : 'body';
   const maxArea = rows.reduce((max, row) => Math.max(max, row.area, row.type.targetArea ?? 0), 0);
 
   function listCells(area: number, targetArea: number | null): Cell[] {
-    if (totalTargetArea !== null) return listTargetCells(area, targetArea, units);
+    if (hasTargets) return listTargetCells(area, targetArea, units);
     return [{ title: 'Share', text: total.area > 0 ? `${formatNumber((100 * area) / total.area)}%` : null }];
   }
 
@@ -124,6 +140,7 @@ export function TypeTable({
         <TypeRow
           key={type.key}
           name={type.name}
+          figureVariant={figureVariant}
           summary={summary}
           cells={listCells(summary.area, type.targetArea)}
           onPress={() => onSelect({ typeKey: type.key })}
@@ -131,10 +148,18 @@ export function TypeTable({
           <TargetBar area={summary.area} targetArea={type.targetArea} maxArea={maxArea} color={type.color} />
         </TypeRow>
       ))}
-      <TypeRow name="Total" summary={total} cells={totalCells} isTotal onPress={() => onSelect('total')} />
+      <TypeRow
+        name="Total"
+        figureVariant={figureVariant}
+        summary={total}
+        cells={totalCells}
+        isTotal
+        onPress={() => onSelect('total')}
+      />
       {unassigned.volumes.length > 0 && (
         <TypeRow
           name="Unassigned"
+          figureVariant={figureVariant}
           summary={unassigned}
           cells={totalCells.map(({ title }) => ({ title, text: null }))}
           onPress={() => onSelect({ typeKey: null })}

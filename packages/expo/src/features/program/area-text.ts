@@ -26,9 +26,21 @@ export function listDeductions({
   ].filter(({ area }) => area >= MIN_DEDUCTION);
 }
 
-/** Returns texts such as "cuts −48.0". */
-export function describeDeductions(breakdown: AreaBreakdown, units: Units): string[] {
+/** Returns 1 when any figure of `breakdown` has a fraction, so that the figures visibly add up, and otherwise 0. */
+export function chooseBreakdownDecimals(
+  { plainArea, slopeArea, cutArea, overlapArea, area }: AreaBreakdown,
+  units: Units,
+): number {
+  return [plainArea, slopeArea, cutArea, overlapArea, area].every((figure) =>
+    formatAreaCell(figure, units, 1).endsWith('.0'),
+  )
+    ? 0
+    : 1;
+}
+
+/** Returns texts such as "cuts −48". */
+export function describeDeductions(breakdown: AreaBreakdown, units: Units, decimals: number): string[] {
   return listDeductions(breakdown).map(
-    ({ label, area }) => `${label.toLowerCase()}\u00A0${formatAreaCell(-area, units, 1)}`,
+    ({ label, area }) => `${label.toLowerCase()}\u00A0${formatAreaCell(-area, units, decimals)}`,
   );
 }

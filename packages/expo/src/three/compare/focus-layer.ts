@@ -3,7 +3,7 @@ import type { VolumeChange } from '@basswood/core/compare';
 import type { PlacedVolume } from '@basswood/core/kernel';
 import { listEdges } from '@basswood/core/shapes';
 import { disposeObject } from '../dispose-object';
-import { createCasedLines } from '../sun/cased-lines';
+import { createCasedLines } from '../cased-lines';
 import type { Frame, ViewportLayer } from '../types';
 
 /** Outlines the volume that was picked from Compare's list, in each pane that has it. */

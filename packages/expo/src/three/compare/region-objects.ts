@@ -4,15 +4,17 @@ import { sliceCell, type PlanarSurface } from '@basswood/core/convex';
 import { dotVectors, type Plane, type Vec3 } from '@basswood/core/math';
 import {
   BufferGeometry,
+  Color,
   GreaterDepth,
   Group,
   Mesh,
   MeshBasicMaterial,
+  MultiplyBlending,
   type Material,
   type Object3D,
 } from 'three';
 import { chooseOrigin, createSurfaceGeometry, listOutlineEdges } from '../program/planar-surfaces';
-import { createSurfaceMaterial } from '../surface-material';
+import { createShaderColor } from '../shader-color';
 import type { LayerContext } from '../types';
 import { createWideLines, type WideLineOptions } from '../wide-lines';
 
@@ -24,6 +26,15 @@ const HIDDEN_OPACITY = 0.2;
 const OVER_FACES = { polygonOffset: true, polygonOffsetFactor: 0.5, polygonOffsetUnits: -1 };
 const OVER_SECTION_FILL = { polygonOffset: true, polygonOffsetFactor: -0.5, polygonOffsetUnits: -2 };
 
+const [GAIN, WOOD] = [COLORS.gain, COLORS.wood].map(createShaderColor);
+/** Added solid is already drawn, in wood. Multiplying it to green keeps its shadows and floor lines. */
+const GAIN_TINT = {
+  color: new Color(GAIN.r / WOOD.r, GAIN.g / WOOD.g, GAIN.b / WOOD.b).convertSRGBToLinear(),
+  opacity: 1,
+  blending: MultiplyBlending,
+  premultipliedAlpha: true,
+};
+
 /** Two faces run along each edge in opposite directions. Keeping those that run this way draws it once. */
 const EDGE_DIRECTION: Vec3 = [1, Math.SQRT2, Math.PI];
 
@@ -32,18 +43,25 @@ const EDGE_STYLES: Record<ChangeRegion['kind'], WideLineOptions> = {
   removed: { color: COLORS.void, width: 1.75, dashLength: 5, renderOrder: 2 },
 };
 
+/** It covers the section's ink outline, which would otherwise hide the fill of a thin wall. */
+const ADDED_FILL_EDGE_STYLE: WideLineOptions = { color: COLORS.gain, width: 3, renderOrder: 2 };
+
+/** The tint must not multiply anything that is already green. Lines start at 1. */
+const RENDER_ORDERS = { removed: { hidden: 0.1, faces: 0.4 }, added: { faces: 0.2, hidden: 0.3 } };
+const FILL_RENDER_ORDER = 0.5;
+
 interface SurfaceObjects {
   object: Object3D;
   setSurfaces(surfaces: readonly PlanarSurface[]): void;
 }
 
-function createSurfaceObjects(
-  materials: Material[],
-  edgeStyle: WideLineOptions,
-  isClosed: boolean,
-): SurfaceObjects {
-  const meshes = materials.map((material) => new Mesh(new BufferGeometry(), material));
-  for (const mesh of meshes) mesh.receiveShadow = true;
+function createMesh(material: Material, renderOrder: number): Mesh {
+  const mesh = new Mesh(new BufferGeometry(), material);
+  mesh.renderOrder = renderOrder;
+  return mesh;
+}
+
+function createSurfaceObjects(meshes: Mesh[], edgeStyle: WideLineOptions, isClosed: boolean): SurfaceObjects {
   const lines = createWideLines(edgeStyle);
   const object = new Group().add(lines.object, ...meshes);
 
@@ -63,7 +81,7 @@ function createSurfaceObjects(
   return { object, setSurfaces };
 }
 
-export interface RegionObjects {
+interface RegionObjects {
   object: Object3D;
   setRegions(regions: readonly ChangeRegion[]): void;
   /** Fills the cut through `regions`, which on a plan makes it a demolition plan. */
@@ -78,10 +96,12 @@ export function createRegionObjects(
   const isAdded = kind === 'added';
   const color = isAdded ? COLORS.gain : COLORS.void;
   const ghost = { color, transparent: true, opacity: GHOST_OPACITY, depthWrite: false };
-  const faceMaterial = isAdded
-    ? createSurfaceMaterial({ color, clippingPlanes })
-    : new MeshBasicMaterial({ ...ghost, clippingPlanes });
-  faceMaterial.setValues(OVER_FACES);
+  const faceMaterial = new MeshBasicMaterial({
+    ...ghost,
+    ...(isAdded && GAIN_TINT),
+    ...OVER_FACES,
+    clippingPlanes,
+  });
   const hiddenMaterial = new MeshBasicMaterial({
     ...ghost,
     ...OVER_SECTION_FILL,
@@ -95,11 +115,18 @@ export function createRegionObjects(
     opacity: isAdded ? 1 : GHOST_OPACITY,
   });
   const body = createSurfaceObjects(
-    [faceMaterial, hiddenMaterial],
+    [
+      createMesh(faceMaterial, RENDER_ORDERS[kind].faces),
+      createMesh(hiddenMaterial, RENDER_ORDERS[kind].hidden),
+    ],
     { ...EDGE_STYLES[kind], clippingPlanes },
     true,
   );
-  const fill = createSurfaceObjects([fillMaterial], EDGE_STYLES[kind], false);
+  const fill = createSurfaceObjects(
+    [createMesh(fillMaterial, FILL_RENDER_ORDER)],
+    isAdded ? ADDED_FILL_EDGE_STYLE : EDGE_STYLES.removed,
+    false,
+  );
   const isOwnRegion = (region: ChangeRegion): boolean => region.kind === kind;
 
   return {

@@ -6,7 +6,7 @@ import {
   type QueryFilter,
 } from '../kernel';
 import { addVectors, interpolatePoints, offsetPoint, type Vec3 } from '../math';
-import { measureFootprint } from '../program';
+import { measureFootprint, measureHeight } from '../program';
 import type { Task } from '../tasks';
 
 /** A face within 30° of vertical is a wall; a flatter one is a roof or a soffit. */
@@ -84,7 +84,7 @@ export function* computeMassing(solid: OptionSolid): Task<Massing> {
   const filter: QueryFilter = { excludeIds: new Set(contextIds) };
   const massing: Massing = {
     footprint: measureFootprint(solid),
-    height: 0,
+    height: measureHeight(solid),
     volume: solid.measureVolume(),
     facadeArea: 0,
   };
@@ -99,11 +99,10 @@ export function* computeMassing(solid: OptionSolid): Task<Massing> {
 
   for (const [chunkIndex, chunk] of chunks.entries()) {
     for (let start = 0; start < chunk.indices.length; start += 3) {
-      const triangle = readTriangle(chunk, start);
       const normal = readVector(chunk.normals, chunk.indices[start]);
-      massing.height = Math.max(massing.height, ...triangle.map((corner) => corner[2]));
+
       if (Math.abs(normal[2]) > MAX_WALL_NORMAL_Z) continue;
-      for (const part of listPartsAboveGround(triangle)) {
+      for (const part of listPartsAboveGround(readTriangle(chunk, start))) {
         massing.facadeArea += measureOutdoorArea(part, measurePolygonArea(part.flat()), (point) =>
           isOutdoors(point, normal),
         );

@@ -1,6 +1,7 @@
 import {
   clipCell,
   createPlanMask,
+  createPlanRectangle,
   doBoxesShareSpace,
   extrudePolygon,
   partitionPolygons,
@@ -139,4 +140,13 @@ export function partitionByCover(polygons: Polygon[], cutVolume: CutVolume, z: n
     outside: byShafts.inside.concat(byColumns.flatMap(({ outside }) => outside)),
     hasSearchedColumns: byColumns.length > 0,
   };
+}
+
+/** Returns the height of the highest point that the cuts leave, or `minHeight` when that is greater. */
+export function measureTop(cutVolume: CutVolume, minHeight: number): number {
+  const { bounds } = cutVolume.placed;
+  const rectangle = createPlanRectangle(toBox(bounds));
+  if (partitionByRoof([rectangle], cutVolume).inside.length > 0) return Math.max(minHeight, bounds.max[2]);
+  const cells = listFilledCells(extrudePolygon(rectangle, minHeight, bounds.max[2]), cutVolume);
+  return cells.reduce((top, { box }) => Math.max(top, box[5]), minHeight);
 }

@@ -13,6 +13,7 @@ import { isSolidVolume } from '../records';
 import {
   createCutVolume,
   listShadowMasks,
+  measureTop,
   partitionByCover,
   SURFACE_DEPTH,
   type CutVolume,
@@ -52,4 +53,15 @@ export function measureFootprint(solid: OptionSolid, siteOutline?: Ring): number
     splitByObstacle(solid, polygon, obstacle),
   );
   return siteOutline ? measureAreaOnSite(inside, siteOutline) : sumPolygonAreas(inside);
+}
+
+/** Returns the height of the solid above z = 0, in metres. */
+export function measureHeight(solid: OptionSolid): number {
+  const volumes = solid.listPlacedVolumes().filter(({ volume }) => isSolidVolume(volume));
+  let height = 0;
+  for (const placed of volumes.sort((a, b) => b.bounds.max[2] - a.bounds.max[2])) {
+    if (placed.bounds.max[2] <= height) break;
+    height = measureTop(createCutVolume(placed, solid.findVolumesInBounds(placed.bounds)), height);
+  }
+  return height;
 }

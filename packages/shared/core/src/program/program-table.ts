@@ -21,7 +21,7 @@ export interface ProgramTable {
   /** One for each type that has a volume or a target, in the scene's order. */
   rows: ProgramRow[];
   total: AreaSummary;
-  /** The sum of the targets, or null when no type has one. */
+  /** The sum of the targets. Null unless every row has one, because the total would then include more. */
   totalTargetArea: number | null;
   unassigned: AreaSummary;
 }
@@ -55,10 +55,11 @@ export function buildProgramTable(program: Program, sceneTypes: readonly Program
       type,
       ...summarizeVolumes(volumes.filter(({ volume }) => volume.programType === type.key)),
     }));
+  const hasAllTargets = rows.length > 0 && rows.every(({ type }) => type.targetArea !== null);
   return {
     rows,
     total: summarizeVolumes(rows.flatMap((row) => row.volumes)),
-    totalTargetArea: sceneTypes.reduce((sum, type) => sum + (type.targetArea ?? 0), 0) || null,
+    totalTargetArea: hasAllTargets ? rows.reduce((sum, { type }) => sum + (type.targetArea ?? 0), 0) : null,
     unassigned: summarizeVolumes(volumes.filter(({ volume }) => volume.programType === null)),
   };
 }

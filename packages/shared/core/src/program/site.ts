@@ -36,10 +36,12 @@ function createOutline({ points }: SketchStroke): Ring {
   return path.map(({ x, y }) => [x, y]);
 }
 
-/** Returns the closed loops among `strokes` that can be a site outline, largest first. */
+/** Returns the closed loops among `strokes` that can be a site outline, largest first and without copies. */
 export function listSiteOutlines(strokes: readonly SketchStroke[]): { outline: Ring; area: number }[] {
-  return strokes
-    .filter(isClosedStroke)
+  const distinctLoops = new Map(
+    strokes.filter(isClosedStroke).map((stroke) => [stroke.points.join(), stroke]),
+  );
+  return [...distinctLoops.values()]
     .map(createOutline)
     .map((outline) => ({ outline, area: measureSiteArea(outline) }))
     .filter(({ area }) => area >= MIN_SITE_AREA)
