@@ -1,9 +1,11 @@
 import type { DisplayLayer, SolidDisplay, TriangleMesh } from '@basswood/core/kernel';
 import {
+  addVectors,
   crossVectors,
   dotVectors,
   measureDistance,
   measureLength,
+  normalizeVector,
   subtractVectors,
   type Vec3,
 } from '@basswood/core/math';
@@ -43,12 +45,21 @@ export function measureMeshArea(mesh: IndexedTriangles): number {
   return listTriangles(mesh).reduce((sum, { areaNormal }) => sum + measureLength(areaNormal) / 2, 0);
 }
 
-/** Returns how many edges lack a counterpart that runs the other way between the same vertices. */
-export function countOpenEdges({ positions, indices }: TriangleMesh): number {
-  const balances = new Map<number, number>();
+/** `key` is the same for both directions of an edge. */
+function forEachDirectedEdge(
+  { positions, indices }: TriangleMesh,
+  visit: (key: number, start: number, end: number, triangle: number) => void,
+): void {
   indices.forEach((start, offset) => {
     const end = indices[offset % 3 === 2 ? offset - 2 : offset + 1];
-    const key = Math.min(start, end) * positions.length + Math.max(start, end);
+    visit(Math.min(start, end) * positions.length + Math.max(start, end), start, end, Math.floor(offset / 3));
+  });
+}
+
+/** Returns how many edges lack a counterpart that runs the other way between the same vertices. */
+export function countOpenEdges(mesh: TriangleMesh): number {
+  const balances = new Map<number, number>();
+  forEachDirectedEdge(mesh, (key, start, end) => {
     balances.set(key, (balances.get(key) ?? 0) + Math.sign(end - start));
   });
   return [...balances.values()].reduce((count, balance) => count + Math.abs(balance), 0);
@@ -67,4 +78,29 @@ export function measureDisplay(
     }
   }
   return totals;
+}
+
+/** Returns the edges at which triangles meet at an angle. */
+export function listCreases(mesh: TriangleMesh): [Vec3, Vec3][] {
+  const normals = listTriangles(mesh).map(({ areaNormal }) => normalizeVector(areaNormal));
+  const firstNormals = new Map<number, Vec3>();
+  const creases: [Vec3, Vec3][] = [];
+  forEachDirectedEdge(mesh, (key, start, end, triangle) => {
+    if (!firstNormals.has(key)) firstNormals.set(key, normals[triangle]);
+    const isCrease = dotVectors(firstNormals.get(key)!, normals[triangle]) < 1 - 1e-9;
+    if (isCrease) creases.push([readPoint(mesh.positions, start), readPoint(mesh.positions, end)]);
+  });
+  return creases;
+}
+
+/** Returns the edges that a display draws for the solid, in world space. */
+export function listDisplayEdges({ chunks }: SolidDisplay): [Vec3, Vec3][] {
+  return chunks
+    .filter(({ layer }) => layer === 'solid')
+    .flatMap(({ edges, origin }) =>
+      Array.from({ length: edges.length / 6 }, (_, edge): [Vec3, Vec3] => [
+        addVectors(origin, readPoint(edges, 2 * edge)),
+        addVectors(origin, readPoint(edges, 2 * edge + 1)),
+      ]),
+    );
 }

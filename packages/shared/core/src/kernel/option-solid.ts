@@ -3,16 +3,17 @@ import type { Volume } from '../records';
 import { padBox, toBounds, toBox } from './geometry/box';
 import { measurePolygonArea } from './geometry/polygon';
 import { buildClosedMesh } from './mesh/closed-mesh';
-import { outranks, type Body } from './model/body';
+import { getMaxToleranceScale, outranks, type Body } from './model/body';
 import { BodyIndex } from './model/body-index';
-import { BodyStore } from './model/body-store';
+import { BodyStore, EVALUATION_FAILURE_REASON } from './model/body-store';
 import { ChangeLog } from './model/change-log';
 import { castRay, containsPoint } from './queries/ray';
 import { sliceBodies } from './queries/slice';
 import { findSnapFeatures } from './queries/snap';
 import { SurfaceCache } from './surface/surface-cache';
-import { getUncutTiles, type Surface } from './surface/tile';
-import { CONTACT_TOLERANCE } from './tolerances';
+import type { Surface } from './surface/tile';
+import { getUncutTiles } from './surface/uncut-tiles';
+import { FLUSH_TOLERANCE } from './tolerances';
 import type {
   OptionSolid,
   PlacedVolume,
@@ -25,20 +26,22 @@ import type {
   TriangleMesh,
 } from './types';
 
-const EVALUATION_FAILURE_REASON = 'This volume could not be built. Try moving or resizing it.';
 /** A body with its planes and its tree nodes. Measured on the test buildings. */
 const BYTES_PER_BODY = 1500;
 
 /** Returns the surfaces of the solid in an order that does not depend on the order of its volumes. */
 function listSolidSurfaces(index: BodyIndex, cache: SurfaceCache): Surface[] {
   const surfaces: Surface[] = [];
-  const bodies = index.adds.listItems().concat(index.cuts.listItems());
-  for (const body of bodies.sort((a, b) => (outranks(a, b) ? -1 : 1))) {
+  for (const body of index.listOperands().sort((a, b) => (outranks(a, b) ? -1 : 1))) {
     cache.forEachSolidTile(body, body.box, (tile) => {
       for (const surface of tile.surfaces) surfaces.push(surface);
     });
   }
   return surfaces;
+}
+
+function buildSolidMesh(index: BodyIndex, cache: SurfaceCache): TriangleMesh {
+  return buildClosedMesh(listSolidSurfaces(index, cache), getMaxToleranceScale(index.listOperands()));
 }
 
 class EvaluatedOption implements OptionSolid {
@@ -94,7 +97,7 @@ class EvaluatedOption implements OptionSolid {
   }
 
   findVolumesInBounds(bounds: Bounds): PlacedVolume[] {
-    const box = padBox(toBox(bounds), CONTACT_TOLERANCE);
+    const box = padBox(toBox(bounds), FLUSH_TOLERANCE);
     // Doors and windows are in both lists.
     return this.index.findOperands(box).concat(this.index.findUncutBodies(box).filter((body) => !body.isCut));
   }
@@ -141,19 +144,19 @@ class EvaluatedOption implements OptionSolid {
   }
 
   toMesh(): TriangleMesh {
-    return buildClosedMesh(listSolidSurfaces(this.index, this.getSurfaceCache()));
+    return buildSolidMesh(this.index, this.getSurfaceCache());
   }
 
   toVolumeMesh(id: string): TriangleMesh {
     const body = this.store.bodies.get(id);
     if (!body?.isAdd)
-      return buildClosedMesh(body ? getUncutTiles(body).flatMap((tile) => tile.surfaces) : []);
+      return buildClosedMesh(body ? getUncutTiles(body).flatMap((tile) => tile.surfaces) : [], 1);
     const cuts = this.index.cuts
-      .findOverlapping(padBox(body.box, -CONTACT_TOLERANCE))
+      .findOverlapping(padBox(body.box, -FLUSH_TOLERANCE))
       .filter((cut) => outranks(cut, body));
     const index = new BodyIndex();
     index.insertBodies(cuts.concat(body));
-    return buildClosedMesh(listSolidSurfaces(index, this.createSurfaceCache(index)));
+    return buildSolidMesh(index, this.createSurfaceCache(index));
   }
 
   private createSurfaceCache(index: BodyIndex): SurfaceCache {

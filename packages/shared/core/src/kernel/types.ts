@@ -103,7 +103,7 @@ export interface SliceFill {
 export interface OptionSolid {
   /** Increases on every `apply`. */
   readonly version: number;
-  /** Volumes that are left out of the solid, with the reason for each. */
+  /** Volumes that are invalid or could not be evaluated, with the reason for each in the user's words. */
   readonly failures: ReadonlyMap<string, string>;
 
   apply(patch: SolidPatch): void;

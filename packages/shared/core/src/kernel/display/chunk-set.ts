@@ -7,8 +7,8 @@ const LAYERS: readonly DisplayLayer[] = ['solid', 'component', 'glass', 'context
 const MIN_TILES_PER_CHUNK = 64;
 /** How many chunks of a layer may be less than half full. */
 const MAX_SMALL_CHUNKS = 3;
-/** A tile keeps its polygons in double precision, beside the chunk's buffers. Measured on the test buildings. */
-const BYTES_PER_VERTEX = 170;
+/** A surface's polygons and edges, its share of a cell and of a chunk's buffers. Measured on the test buildings. */
+const BYTES_PER_SURFACE = 1300;
 
 interface TileGroup {
   layer: DisplayLayer;
@@ -41,6 +41,7 @@ export class ChunkSet {
   private readonly groupsByTile = new Map<Tile, TileGroup>();
   /** For each layer, the group that receives new tiles until the next display. */
   private readonly openGroups = new Map<DisplayLayer, TileGroup>();
+  private ownSurfaceCount = 0;
   private display: SolidDisplay | null = null;
 
   constructor(index: BodyIndex) {
@@ -57,12 +58,14 @@ export class ChunkSet {
       this.openGroups.set(tile.layer, group);
     }
     this.moveTile(tile, group);
+    if (tile.layer !== 'context') this.ownSurfaceCount += tile.surfaces.length;
   }
 
   removeTile(tile: Tile): void {
     const group = this.groupsByTile.get(tile);
     if (!group) return;
     this.groupsByTile.delete(tile);
+    if (tile.layer !== 'context') this.ownSurfaceCount -= tile.surfaces.length;
     group.tiles.delete(tile);
     group.chunk = this.display = null;
   }
@@ -81,11 +84,7 @@ export class ChunkSet {
 
   /** Leaves out context, which all options share. */
   estimateMemoryBytes(): number {
-    const ownGroups = this.groups.filter((group) => group.layer !== 'context');
-    return ownGroups.reduce(
-      (sum, { chunk }) => sum + ((chunk?.positions.length ?? 0) / 3) * BYTES_PER_VERTEX,
-      0,
-    );
+    return this.ownSurfaceCount * BYTES_PER_SURFACE;
   }
 
   /** Grows with the scene, which keeps the number of chunks, and so of draw calls, about constant. */

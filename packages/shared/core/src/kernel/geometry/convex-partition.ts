@@ -1,5 +1,8 @@
 import earcut from 'earcut';
 
+/** In m²: three points with a smaller `measureTurn` lie on one line. */
+export const MIN_TURN = 1e-10;
+
 /** One side of a polygon edge, in the linked ring of the polygon on its left. */
 interface HalfEdge {
   start: number;
@@ -38,10 +41,11 @@ function linkTriangles(triangles: number[]): HalfEdge[] {
   return halfEdges;
 }
 
-/** Joins the polygons on both sides of a diagonal, unless that would make a reflex corner. */
+/** Joins the polygons on both sides of a diagonal, unless that would make a reflex or straight corner. */
 function removeDiagonal(coordinates: number[], halfEdge: HalfEdge, twin: HalfEdge): void {
-  if (measureTurn(coordinates, halfEdge.previous.start, halfEdge.start, twin.next.next.start) < 0) return;
-  if (measureTurn(coordinates, twin.previous.start, twin.start, halfEdge.next.next.start) < 0) return;
+  if (measureTurn(coordinates, halfEdge.previous.start, halfEdge.start, twin.next.next.start) < MIN_TURN)
+    return;
+  if (measureTurn(coordinates, twin.previous.start, twin.start, halfEdge.next.next.start) < MIN_TURN) return;
   halfEdge.previous.next = twin.next;
   twin.next.previous = halfEdge.previous;
   twin.previous.next = halfEdge.next;

@@ -17,6 +17,8 @@ export interface Piece {
   /** The bottom, the top, then one plane for each edge of the profile's part with the same index. */
   planes: PlaneList;
   orientedBox: OrientedBox;
+  /** In m³. */
+  volume: number;
 }
 
 function measureOutlineBox(outline: Ring, height: number, world: Transform): Box {
@@ -88,18 +90,20 @@ export class Prism {
       axes[4], axes[5], axes[6], axes[7] + dims.y,
       -axes[0], -axes[1], -axes[2], -axes[3],
     ];
-    return { planes, orientedBox: this.orientedBox };
+    return { planes, orientedBox: this.orientedBox, volume: dims.x * dims.y * dims.z };
   }
 
   private createPartPiece({ polygon, minX, minY, maxX, maxY }: ConvexPart): Piece {
     const axes = this.getAxisPlanes();
     const height = this.shape.dims.z;
     const planes = [-axes[8], -axes[9], -axes[10], -axes[11], axes[8], axes[9], axes[10], axes[11] + height];
+    let area = 0;
     for (let index = 0; index < polygon.length; index += 3) {
       const next = (index + 3) % polygon.length;
       const deltaX = polygon[next] - polygon[index];
       const deltaY = polygon[next + 1] - polygon[index + 1];
       const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+      area += (polygon[index] - minX + deltaX / 2) * deltaY;
       const normalX = deltaY / length;
       const normalY = -deltaX / length;
       planes.push(
@@ -109,6 +113,10 @@ export class Prism {
         normalX * (axes[3] + polygon[index]) + normalY * (axes[7] + polygon[index + 1]),
       );
     }
-    return { planes, orientedBox: createOrientedBox(this.world, [minX, minY, 0, maxX, maxY, height]) };
+    return {
+      planes,
+      orientedBox: createOrientedBox(this.world, [minX, minY, 0, maxX, maxY, height]),
+      volume: area * height,
+    };
   }
 }

@@ -1,10 +1,10 @@
 import { measureSignedArea, type Ring } from '../../math';
 import { listCornerIndices, type FaceId } from '../../records';
-import { measureTurn, partitionIntoConvex } from './convex-partition';
+import { measureTurn, MIN_TURN, partitionIntoConvex } from './convex-partition';
 import { OUTLINE_TAG, type TaggedPolygon } from './tagged-polygon';
 
-/** In m²: three points whose triangle is smaller lie on one line. */
-const COLLINEAR_AREA = 1e-10;
+/** The relative difference between the areas of a profile and of its parts that rounding can explain. */
+const MAX_AREA_ERROR = 1e-6;
 
 /** One edge of a profile, with the material on its left. */
 export interface ProfileSide {
@@ -33,6 +33,8 @@ export interface Profile {
   parts: ConvexPart[];
   /** The diagonals between `parts` use the edge tags below this number. */
   tagCount: number;
+  /** False when triangulation failed, so that `parts` do not fill the outline. */
+  isComplete: boolean;
 }
 
 const profilesByOutline = new WeakMap<Ring, { holes: readonly Ring[] | null; profile: Profile }>();
@@ -72,6 +74,7 @@ export function createRectangleProfile(width: number, depth: number): Profile {
     ],
     parts: [{ polygon, minX: 0, minY: 0, maxX: width, maxY: depth }],
     tagCount: 0,
+    isComplete: true,
   };
 }
 
@@ -139,18 +142,17 @@ function tagDiagonals(
   }
   // A diagonal that passes through a corner has several shorter twins, so everything on its line shares its tag.
   for (const { start, end, tag } of unpaired.values()) {
-    const isOnLine = (index: number) =>
-      Math.abs(measureTurn(coordinates, start, end, index)) < COLLINEAR_AREA;
+    const isOnLine = (index: number) => Math.abs(measureTurn(coordinates, start, end, index)) < MIN_TURN;
     for (const edge of edges) if (isOnLine(edge.start) && isOnLine(edge.end)) edge.tag = tag;
   }
   return tagCount;
 }
 
-function hasArea(coordinates: number[], indices: number[]): boolean {
-  return indices.some(
-    (index, corner) =>
-      corner >= 2 && measureTurn(coordinates, indices[0], indices[corner - 1], index) > COLLINEAR_AREA,
-  );
+function measureArea(coordinates: number[], indices: number[]): number {
+  let area = 0;
+  for (let corner = 2; corner < indices.length; corner++)
+    area += measureTurn(coordinates, indices[0], indices[corner - 1], indices[corner]) / 2;
+  return area;
 }
 
 function createProfile(outline: Ring, holes: readonly Ring[]): Profile {
@@ -171,8 +173,8 @@ function createProfile(outline: Ring, holes: readonly Ring[]): Profile {
     storedPointCount += ring.length;
   }
 
-  const polygons = partitionIntoConvex(coordinates, holeStarts).filter((indices) =>
-    hasArea(coordinates, indices),
+  const polygons = partitionIntoConvex(coordinates, holeStarts).filter(
+    (indices) => measureArea(coordinates, indices) > MIN_TURN,
   );
   const edgesByPart = polygons.map((indices) =>
     indices.map((start, corner): PartEdge => ({
@@ -193,7 +195,9 @@ function createProfile(outline: Ring, holes: readonly Ring[]): Profile {
       edges.map((edge) => edge.tag),
     ),
   );
-  return { sides, parts, tagCount };
+  const area = nextInRing.reduce((sum, next, index) => sum + measureTurn(coordinates, 0, index, next) / 2, 0);
+  const partsArea = polygons.reduce((sum, indices) => sum + measureArea(coordinates, indices), 0);
+  return { sides, parts, tagCount, isComplete: Math.abs(partsArea - area) <= MAX_AREA_ERROR * area };
 }
 
 /** The rings must be valid. The result is cached by their identity, which a move keeps. */

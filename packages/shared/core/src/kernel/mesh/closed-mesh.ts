@@ -1,73 +1,98 @@
 import type { Polygon } from '../geometry/polygon';
+import { CLIP_TOLERANCE, FLUSH_TOLERANCE } from '../tolerances';
 import type { TriangleMesh } from '../types';
-import { stitchLoops } from './stitch';
-import { measureTriangleHeight } from './triangle';
-import { WELD_TOLERANCE, weldPolygons } from './weld';
+import { stitchLoops, type HalfEdge } from './stitch';
+import { weldPolygons } from './weld';
 
-/** A lower triangle counts as flat: its middle vertex was put on an edge by stitching. In metres. */
-const MIN_EAR_HEIGHT = 5 * WELD_TOLERANCE;
+const UNUSED = -1;
 
-function appendTriangle(indices: number[], first: number, second: number, third: number): void {
-  // The edges of a triangle with a repeated vertex cancel each other, so leaving it out opens nothing.
-  if (first !== second && second !== third && third !== first) indices.push(first, second, third);
-}
+/** Collects triangles, and keeps only the vertices that they use. */
+class MeshBuilder {
+  private readonly sourcePositions: number[];
+  private readonly newVertices: Int32Array;
+  private readonly positions: Float64Array;
+  private readonly indices: Uint32Array;
+  private vertexCount = 0;
+  private indexCount = 0;
 
-/** Returns how far both the ear at `loop[index]` and what it would leave behind are from being flat. */
-function measureEarQuality(positions: number[], loop: number[], index: number): number {
-  const previous = loop[(index + loop.length - 1) % loop.length];
-  const next = loop[(index + 1) % loop.length];
-  return Math.min(
-    measureTriangleHeight(positions, previous, loop[index], next),
-    measureTriangleHeight(positions, previous, next, loop[(index + 2) % loop.length]),
-  );
-}
-
-/** Triangulates a convex loop with extra vertices on its edges, which a fan would turn into flat triangles. */
-function triangulateLoop(positions: number[], loop: number[], indices: number[]): void {
-  let ear = 0;
-  while (loop.length > 3) {
-    const searchStart = ear;
-    let maxQuality = -1;
-    for (let step = 0; step < loop.length && maxQuality < MIN_EAR_HEIGHT; step++) {
-      const candidate = (searchStart + step) % loop.length;
-      const quality = measureEarQuality(positions, loop, candidate);
-      if (quality <= maxQuality) continue;
-      maxQuality = quality;
-      ear = candidate;
-    }
-    appendTriangle(
-      indices,
-      loop[(ear + loop.length - 1) % loop.length],
-      loop[ear],
-      loop[(ear + 1) % loop.length],
-    );
-    loop.copyWithin(ear, ear + 1).pop();
+  constructor(sourcePositions: number[], maxTriangleCount: number) {
+    this.sourcePositions = sourcePositions;
+    this.newVertices = new Int32Array(sourcePositions.length / 3).fill(UNUSED);
+    this.positions = new Float64Array(sourcePositions.length);
+    this.indices = new Uint32Array(3 * maxTriangleCount);
   }
-  appendTriangle(indices, loop[0], loop[1], loop[2]);
+
+  addTriangle(first: number, second: number, third: number): void {
+    // The edges of a triangle with a repeated vertex cancel each other, so leaving it out opens nothing.
+    if (first === second || second === third || third === first) return;
+    this.addIndex(first);
+    this.addIndex(second);
+    this.addIndex(third);
+  }
+
+  toMesh(): TriangleMesh {
+    return {
+      positions: this.positions.slice(0, 3 * this.vertexCount),
+      indices: this.indices.slice(0, this.indexCount),
+    };
+  }
+
+  private addIndex(vertex: number): void {
+    if (this.newVertices[vertex] === UNUSED) {
+      for (let axis = 0; axis < 3; axis++)
+        this.positions[3 * this.vertexCount + axis] = this.sourcePositions[3 * vertex + axis];
+      this.newVertices[vertex] = this.vertexCount++;
+    }
+    this.indices[this.indexCount++] = this.newVertices[vertex];
+  }
 }
 
-/** Returns the mesh with only the vertices that its triangles use. */
-function compactMesh(positions: number[], indices: number[]): TriangleMesh {
-  const newIndices = new Int32Array(positions.length / 3).fill(-1);
-  const usedPositions: number[] = [];
-  const compactIndices = new Uint32Array(indices.length);
-  for (let offset = 0; offset < indices.length; offset++) {
-    const vertex = indices[offset];
-    if (newIndices[vertex] < 0) {
-      newIndices[vertex] = usedPositions.length / 3;
-      usedPositions.push(positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]);
+function countEdges(first: HalfEdge, isCornersOnly: boolean): number {
+  let count = 0;
+  let edge = first;
+  do {
+    if (edge.isCorner || !isCornersOnly) count++;
+    edge = edge.next;
+  } while (edge !== first);
+  return count;
+}
+
+/**
+ * Triangulates a convex polygon with extra vertices on its edges, which a plain fan would turn into flat
+ * triangles. A corner is cut off whenever the rest keeps a corner that is not on the new diagonal.
+ */
+function triangulatePolygon(first: HalfEdge, builder: MeshBuilder): void {
+  let cornerCount = countEdges(first, true);
+  let before = first;
+  while (before.next.next.next !== before) {
+    const tip = before.next;
+    const after = tip.next;
+    const otherCornerCount = cornerCount - 1 - Number(before.isCorner) - Number(after.isCorner);
+    if (!tip.isCorner || otherCornerCount === 0) {
+      before = tip;
+      continue;
     }
-    compactIndices[offset] = newIndices[vertex];
+    builder.addTriangle(before.start, tip.start, after.start);
+    before.next = after;
+    before.isCorner = after.isCorner = true;
+    cornerCount = otherCornerCount + 2;
   }
-  return { positions: new Float64Array(usedPositions), indices: compactIndices };
+  builder.addTriangle(before.start, before.next.start, before.next.next.start);
 }
 
 /** Turns the loose polygons of a solid's surface into a welded mesh with no open edge. */
-export function buildClosedMesh(surfaces: readonly { polygons: Polygon[] }[]): TriangleMesh {
+export function buildClosedMesh(
+  surfaces: readonly { polygons: Polygon[] }[],
+  toleranceScale: number,
+): TriangleMesh {
   const polygons: Polygon[] = [];
   for (const surface of surfaces) for (const polygon of surface.polygons) polygons.push(polygon);
-  const welded = weldPolygons(polygons);
-  const indices: number[] = [];
-  for (const loop of stitchLoops(welded)) triangulateLoop(welded.positions, loop, indices);
-  return compactMesh(welded.positions, indices);
+  const welded = weldPolygons(polygons, 2 * CLIP_TOLERANCE * toleranceScale);
+  const firstEdges = stitchLoops(welded, FLUSH_TOLERANCE * toleranceScale);
+  const builder = new MeshBuilder(
+    welded.positions,
+    firstEdges.reduce((count, first) => count + countEdges(first, false) - 2, 0),
+  );
+  for (const first of firstEdges) triangulatePolygon(first, builder);
+  return builder.toMesh();
 }

@@ -1,16 +1,16 @@
 import { measureSquaredLength, measureTriangleHeight } from './triangle';
-import { WELD_TOLERANCE, type WeldedPolygons } from './weld';
+import type { WeldedPolygons } from './weld';
 
 /** The width, in metres, up to which a gap is closed in the first pass: that of a T-junction with rounding error. */
 const FIRST_PASS_WIDTH = 1e-9;
-/** A wider gap gets a triangle of its own, since bending an edge across it would warp that edge's polygon. */
-const MAX_SPLIT_WIDTH = 4 * WELD_TOLERANCE;
 
 /** An edge of a polygon, linked to the next one round that polygon. */
-interface HalfEdge {
+export interface HalfEdge {
   start: number;
   end: number;
   next: HalfEdge;
+  /** False when `start` was put on a straight edge of the polygon. */
+  isCorner: boolean;
 }
 
 function removeElement<Item>(items: Item[], item: Item): void {
@@ -26,10 +26,12 @@ function removeElement<Item>(items: Item[], item: Item): void {
 class Stitcher {
   readonly firstEdges: HalfEdge[] = [];
   private readonly positions: number[];
+  private readonly maxSplitWidth: number;
   /** For each vertex, the open edges that start or end there. */
   private readonly openEdges: HalfEdge[][] = [];
 
-  constructor({ positions, loops }: WeldedPolygons) {
+  constructor({ positions, loops }: WeldedPolygons, maxSplitWidth: number) {
+    this.maxSplitWidth = maxSplitWidth;
     this.positions = positions;
     for (let offset = 0; offset < positions.length; offset += 3) this.openEdges.push([]);
     for (const loop of loops) this.addPolygon(loop);
@@ -46,11 +48,11 @@ class Stitcher {
   }
 
   private addPolygon(loop: number[]): void {
-    const last: HalfEdge = { start: loop[loop.length - 1], end: loop[0], next: null! };
+    const last: HalfEdge = { start: loop[loop.length - 1], end: loop[0], next: null!, isCorner: true };
     let first = last;
     this.pairOrOpen(last);
     for (let index = loop.length - 2; index >= 0; index--) {
-      first = { start: loop[index], end: first.start, next: first };
+      first = { start: loop[index], end: first.start, next: first, isCorner: true };
       this.pairOrOpen(first);
     }
     last.next = first;
@@ -73,7 +75,7 @@ class Stitcher {
 
   private splitEdge(edge: HalfEdge, vertex: number): void {
     this.removeOpenEdge(edge);
-    edge.next = { start: vertex, end: edge.end, next: edge.next };
+    edge.next = { start: vertex, end: edge.end, next: edge.next, isCorner: false };
     edge.end = vertex;
     this.pairOrOpen(edge);
     this.pairOrOpen(edge.next);
@@ -104,24 +106,23 @@ class Stitcher {
     const chordLength = measureSquaredLength(positions, start, end);
     const isTip = chordLength < incomingLength || chordLength < outgoingLength;
     // Where the loop runs straight on, the vertex waits for the zip to reach it from a tip of the slit.
-    if (!isTip && maxWidth <= MAX_SPLIT_WIDTH) return false;
+    if (!isTip && maxWidth <= this.maxSplitWidth) return false;
     const width = measureTriangleHeight(positions, start, vertex, end);
     if (width > maxWidth) return false;
 
-    if (!isTip || width > MAX_SPLIT_WIDTH) this.addPolygon([end, vertex, start]);
+    if (!isTip || width > this.maxSplitWidth) this.addPolygon([end, vertex, start]);
     else if (incomingLength > outgoingLength) this.splitEdge(incoming, end);
     else this.splitEdge(outgoing, start);
     return true;
   }
 }
 
-/** Returns loops in which every edge has a counterpart that runs the other way. */
-export function stitchLoops(welded: WeldedPolygons): number[][] {
-  const stitcher = new Stitcher(welded);
+/**
+ * Returns one edge of each polygon of a mesh with no open edge. A gap wider than `maxSplitWidth`
+ * gets a triangle of its own, since bending an edge across it would warp that edge's polygon.
+ */
+export function stitchLoops(welded: WeldedPolygons, maxSplitWidth: number): HalfEdge[] {
+  const stitcher = new Stitcher(welded, maxSplitWidth);
   stitcher.closeGaps();
-  return stitcher.firstEdges.map((first) => {
-    const loop = [first.start];
-    for (let edge = first.next; edge !== first; edge = edge.next) loop.push(edge.start);
-    return loop;
-  });
+  return stitcher.firstEdges;
 }

@@ -1,8 +1,5 @@
 import type { Polygon } from '../geometry/polygon';
-import { MAX_GROWTH } from '../tolerances';
 
-/** Corners this close along every axis become one vertex. In metres. */
-export const WELD_TOLERANCE = MAX_GROWTH;
 /** Much larger than the tolerance, so that nearly every corner needs to look in one grid cell only. */
 const GRID_SIZE = 1 / 64;
 /** Keeps round coordinates, which are the common ones, away from the borders of grid cells. */
@@ -23,21 +20,24 @@ function getGridIndex(coordinate: number): number {
 /** A spatial hash of vertices, with chaining. */
 class VertexTable {
   readonly positions: number[] = [];
+  private readonly tolerance: number;
   private readonly bucketHeads: Int32Array;
   private readonly nextInBucket: number[] = [];
 
-  constructor(expectedCount: number) {
+  constructor(expectedCount: number, tolerance: number) {
+    this.tolerance = tolerance;
     this.bucketHeads = new Int32Array(2 ** (32 - Math.clz32(expectedCount))).fill(NONE);
   }
 
   /** Returns the index of a vertex within the tolerance of the point, and adds one if there is none. */
   getVertex(x: number, y: number, z: number): number {
-    const lastX = getGridIndex(x + WELD_TOLERANCE);
-    const lastY = getGridIndex(y + WELD_TOLERANCE);
-    const lastZ = getGridIndex(z + WELD_TOLERANCE);
-    for (let gridX = getGridIndex(x - WELD_TOLERANCE); gridX <= lastX; gridX++) {
-      for (let gridY = getGridIndex(y - WELD_TOLERANCE); gridY <= lastY; gridY++) {
-        for (let gridZ = getGridIndex(z - WELD_TOLERANCE); gridZ <= lastZ; gridZ++) {
+    const { tolerance } = this;
+    const lastX = getGridIndex(x + tolerance);
+    const lastY = getGridIndex(y + tolerance);
+    const lastZ = getGridIndex(z + tolerance);
+    for (let gridX = getGridIndex(x - tolerance); gridX <= lastX; gridX++) {
+      for (let gridY = getGridIndex(y - tolerance); gridY <= lastY; gridY++) {
+        for (let gridZ = getGridIndex(z - tolerance); gridZ <= lastZ; gridZ++) {
           const vertex = this.findInBucket(this.getBucket(gridX, gridY, gridZ), x, y, z);
           if (vertex !== NONE) return vertex;
         }
@@ -57,21 +57,21 @@ class VertexTable {
   }
 
   private findInBucket(bucket: number, x: number, y: number, z: number): number {
-    const { positions } = this;
+    const { positions, tolerance } = this;
     for (let vertex = this.bucketHeads[bucket]; vertex !== NONE; vertex = this.nextInBucket[vertex]) {
       const isNear =
-        Math.abs(positions[vertex * 3] - x) <= WELD_TOLERANCE &&
-        Math.abs(positions[vertex * 3 + 1] - y) <= WELD_TOLERANCE &&
-        Math.abs(positions[vertex * 3 + 2] - z) <= WELD_TOLERANCE;
+        Math.abs(positions[vertex * 3] - x) <= tolerance &&
+        Math.abs(positions[vertex * 3 + 1] - y) <= tolerance &&
+        Math.abs(positions[vertex * 3 + 2] - z) <= tolerance;
       if (isNear) return vertex;
     }
     return NONE;
   }
 }
 
-/** Gives coincident corners one vertex, and drops the polygons that collapse. */
-export function weldPolygons(polygons: readonly Polygon[]): WeldedPolygons {
-  const table = new VertexTable(4 * polygons.length);
+/** Gives corners within `tolerance` along every axis one vertex, and drops the polygons that collapse. */
+export function weldPolygons(polygons: readonly Polygon[], tolerance: number): WeldedPolygons {
+  const table = new VertexTable(4 * polygons.length, tolerance);
   const loops: number[][] = [];
   for (const polygon of polygons) {
     const loop: number[] = [];

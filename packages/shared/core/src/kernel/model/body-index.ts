@@ -24,6 +24,11 @@ export class BodyIndex {
     if (body.volume.kind === 'context') this.context.removeItem(body);
   }
 
+  /** Returns every add and cut. */
+  listOperands(): Body[] {
+    return this.adds.listItems().concat(this.cuts.listItems());
+  }
+
   /** Returns the adds and cuts whose boxes overlap `box`. */
   findOperands(box: Box): Body[] {
     return this.cuts.findOverlapping(box, this.adds.findOverlapping(box));

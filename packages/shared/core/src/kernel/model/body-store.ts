@@ -3,6 +3,7 @@ import { findVolumeError, type Volume } from '../../records';
 import type { SolidPatch } from '../types';
 import { Body } from './body';
 
+export const EVALUATION_FAILURE_REASON = 'This volume could not be built. Try moving or reshaping it.';
 const MISSING_HOST_REASON = 'The volume that this is glued to is missing or cannot be built.';
 const GLUE_CYCLE_REASON = 'Volumes cannot be glued to each other in a loop.';
 
@@ -104,6 +105,8 @@ export class BodyStore {
     const previous = this.bodies.get(id);
     if (previous?.volume === volume && areTransformsEqual(previous.world, world)) return previous;
     const body = new Body(volume, world);
+    // Context is never combined with anything, so a flaw in its triangles is harmless and they can wait.
+    if (volume.profile && !isContext && !body.getProfile().isComplete) return EVALUATION_FAILURE_REASON;
     if (isContext) contextBodies.set(volume, body);
     return body;
   }

@@ -3,14 +3,32 @@ import { multiplyTransforms, type Bounds, type Transform } from '../../math';
 import { hasOpening, type Volume } from '../../records';
 import { toBounds } from '../geometry/box';
 import { Prism } from '../geometry/prism';
-import type { DisplayLayer, Finish, PlacedVolume } from '../types';
+import { getToleranceScale } from '../tolerances';
+import type { ComponentPart, DisplayLayer, Finish, PlacedVolume } from '../types';
 import { computeGrowth } from './growth';
+
+const MAX_INSERTION_SORT_LENGTH = 24;
 
 /** A prism that is drawn beside the solid and never cut: a part of a component, or a context building. */
 export interface UncutPart {
   prism: Prism;
   layer: DisplayLayer;
   finish: Finish;
+}
+
+const MAX_CACHED_COMPONENT_SHAPES = 256;
+const partsByComponentShape = new Map<string, ComponentPart[]>();
+
+/** Equal components share their parts, and with them the profiles that are cached by a part's identity. */
+function getComponentParts(volume: Volume): ComponentPart[] {
+  const key = `${volume.componentType} ${volume.dims.x} ${volume.dims.y} ${volume.dims.z}`;
+  let parts = partsByComponentShape.get(key);
+  if (!parts) {
+    if (partsByComponentShape.size >= MAX_CACHED_COMPONENT_SHAPES) partsByComponentShape.clear();
+    parts = buildComponentParts(volume);
+    partsByComponentShape.set(key, parts);
+  }
+  return parts;
 }
 
 /** A valid volume at its place in the world. Immutable: an edit replaces the body. */
@@ -23,6 +41,8 @@ export class Body extends Prism implements PlacedVolume {
   /** True for a volume that adds material to the solid, which components and context do not. */
   readonly isAdd: boolean;
   readonly growth: number;
+  readonly toleranceScale: number;
+  private readonly baseGrowth: number;
   private uncutParts: UncutPart[] | null = null;
 
   constructor(volume: Volume, world: Transform) {
@@ -32,13 +52,21 @@ export class Body extends Prism implements PlacedVolume {
     this.bounds = toBounds(this.box);
     this.isCut = volume.csgOp === 'subtract' || hasOpening(volume);
     this.isAdd = !this.isCut && volume.kind !== 'component' && volume.kind !== 'context';
-    this.growth = computeGrowth(volume, this.isCut);
+    const { growth, baseGrowth } = computeGrowth(volume, this.isCut);
+    this.growth = growth;
+    this.baseGrowth = baseGrowth;
+    this.toleranceScale = getToleranceScale(world);
+  }
+
+  /** Only the base is scaled, so the order of flush volumes of one nesting and operation never depends on `scale`. */
+  getGrowth(scale: number): number {
+    return this.growth + (scale - 1) * this.baseGrowth;
   }
 
   /** Returns no parts for an add or subtract volume. */
   getUncutParts(): UncutPart[] {
     if (this.volume.kind === 'context') return [{ prism: this, layer: 'context', finish: 'body' }];
-    return (this.uncutParts ??= buildComponentParts(this.volume).map(
+    return (this.uncutParts ??= getComponentParts(this.volume).map(
       ({ transform, profile, height, finish }) => ({
         prism: new Prism(
           { profile, dims: { x: 0, y: 0, z: height } },
@@ -56,8 +84,21 @@ export function outranks(a: Body, b: Body): boolean {
   return a.growth > b.growth || (a.growth === b.growth && a.id < b.id);
 }
 
-/** Orders items from the highest rank to the lowest. */
-export function compareByRank(a: { body: Body }, b: { body: Body }): number {
-  if (a.body === b.body) return 0;
-  return outranks(a.body, b.body) ? -1 : 1;
+/** Sorts `items` in place, from the highest rank to the lowest. */
+export function sortByRank<Item extends { body: Body }>(items: Item[]): Item[] {
+  if (items.length > MAX_INSERTION_SORT_LENGTH) {
+    return items.sort((a, b) => Number(outranks(b.body, a.body)) - Number(outranks(a.body, b.body)));
+  }
+  // Nearly every list has a handful of items, for which the built-in sort spends most of its time setting up.
+  for (let end = 1; end < items.length; end++) {
+    const item = items[end];
+    let index = end;
+    for (; index > 0 && outranks(item.body, items[index - 1].body); index--) items[index] = items[index - 1];
+    items[index] = item;
+  }
+  return items;
+}
+
+export function getMaxToleranceScale(bodies: readonly Body[]): number {
+  return bodies.reduce((scale, body) => Math.max(scale, body.toleranceScale), 1);
 }

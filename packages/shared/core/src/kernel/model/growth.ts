@@ -27,13 +27,18 @@ function computePrecedence(volume: Volume): number {
   return (group + 0.97 * smallness + 0.03 * hashText(getLineageId(volume))) / 3;
 }
 
+/** Increases with `rank` but stays under the limit, with the widest steps between the low, common ranks. */
+function toGrowth(rank: number): number {
+  return (MAX_GROWTH * (rank + 0.25)) / (rank + 1.25);
+}
+
 /**
  * Returns how far `volume` is imagined to extend beyond its faces, in metres. A volume that overrides another
- * grows more, so no two faces are ever coplanar, and growth is also the rank that decides between solid and void.
+ * grows more, so no two faces are ever coplanar, and growth also decides between solid and void. `baseGrowth` is
+ * the part that all volumes of one nesting and operation share.
  */
-export function computeGrowth(volume: Volume, isCut: boolean): number {
+export function computeGrowth(volume: Volume, isCut: boolean): { growth: number; baseGrowth: number } {
   const nesting = hasOpening(volume) ? OPENING_NESTING : (volume.nesting ?? 0);
-  const rank = 1 + 4 * nesting + (isCut ? 2 : 0) + computePrecedence(volume);
-  // Increases with the rank but stays under the limit, with the widest steps between the low, common ranks.
-  return (MAX_GROWTH * rank) / (rank + 8);
+  const rank = 2 * nesting + (isCut ? 1 : 0);
+  return { growth: toGrowth(rank + 0.08 * computePrecedence(volume)), baseGrowth: toGrowth(rank) };
 }

@@ -1,11 +1,10 @@
-import type { Bounds } from '../../math';
+import { getAxis, transformPoint, type Bounds } from '../../math';
 import { createEmptyBox, doBoxesOverlap, expandBox, padBox, toBounds, toBox } from '../geometry/box';
 import { isInsidePlanes, type PlaneList } from '../geometry/frame';
 import { clipPolygon, type Polygon } from '../geometry/polygon';
 import { Prism } from '../geometry/prism';
-import type { TaggedPolygon } from '../geometry/tagged-polygon';
-import { liftPolygon } from '../surface/tile';
-import { CONTACT_TOLERANCE } from '../tolerances';
+import { createPlaneFrame, liftPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
+import { FLUSH_TOLERANCE } from '../tolerances';
 import type { PlacedVolume } from '../types';
 
 /** A valid volume at a place in the world. It need not be in a solid. */
@@ -27,8 +26,8 @@ function toPrism(placement: Placement): Prism {
 }
 
 function liftOutline({ world }: Prism, outline: TaggedPolygon, z: number, isReversed: boolean): Polygon {
-  const origin = [0, 1, 2].map((axis) => world[12 + axis] + world[8 + axis] * z);
-  return liftPolygon(outline, origin.concat(world.slice(0, 3), world.slice(4, 7)), isReversed);
+  const frame = createPlaneFrame(transformPoint(world, [0, 0, z]), getAxis(world, 0), getAxis(world, 1));
+  return liftPolygon(outline, frame, isReversed);
 }
 
 function createConvexPiece(prism: Prism, outline: TaggedPolygon, planes: PlaneList): ConvexPiece {
@@ -75,17 +74,17 @@ function computeCenter({ faces: [bottom, top] }: ConvexPiece): number[] {
 /** Either a face of `a` passes through the interior of `b`, or that interior is wholly inside or outside `a`. */
 function doPiecesOverlap(a: ConvexPiece, b: ConvexPiece): boolean {
   if (!doBoxesOverlap(toBox(a.bounds), toBox(b.bounds))) return false;
-  const interior = b.planes.map((value, index) => (index % 4 === 3 ? value - CONTACT_TOLERANCE : value));
+  const interior = b.planes.map((value, index) => (index % 4 === 3 ? value - FLUSH_TOLERANCE : value));
   return (
     a.faces.some((face) => clipPolygon(face, interior)) ||
-    isInsidePlanes(a.planes, computeCenter(b), -CONTACT_TOLERANCE)
+    isInsidePlanes(a.planes, computeCenter(b), -FLUSH_TOLERANCE)
   );
 }
 
 /** Returns whether two uncut volumes share space. Volumes that only touch do not. */
 export function doVolumesOverlap(a: Placement, b: Placement): boolean {
   const [prismA, prismB] = [toPrism(a), toPrism(b)];
-  if (!doBoxesOverlap(padBox(prismA.box, -CONTACT_TOLERANCE), prismB.box)) return false;
+  if (!doBoxesOverlap(padBox(prismA.box, -FLUSH_TOLERANCE), prismB.box)) return false;
   const piecesB = getPrismPieces(prismB);
   return getPrismPieces(prismA).some((pieceA) => piecesB.some((pieceB) => doPiecesOverlap(pieceA, pieceB)));
 }

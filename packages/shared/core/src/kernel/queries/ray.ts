@@ -3,9 +3,9 @@ import type { FaceId } from '../../records';
 import { createBoxAround, type Box } from '../geometry/box';
 import { isInsidePlanes, measurePlaneDistance, type PlaneList } from '../geometry/frame';
 import type { Prism } from '../geometry/prism';
-import { outranks, type Body } from '../model/body';
+import { getMaxToleranceScale, outranks, type Body } from '../model/body';
 import type { BodyIndex } from '../model/body-index';
-import { CLIP_TOLERANCE, CONTACT_TOLERANCE } from '../tolerances';
+import { CLIP_TOLERANCE, CONTACT_MARGIN } from '../tolerances';
 import type { QueryFilter, SolidHit } from '../types';
 
 interface Interval {
@@ -25,7 +25,7 @@ interface Crossing extends Interval {
 function getVisibleInterval(ray: Ray, clip: Plane | null | undefined): Interval {
   if (!clip) return { entry: 0, exit: Infinity };
   // The section is taken just on the hidden side of the plane, so a face that lies in the plane stays visible.
-  const height = measureSignedDistance(clip, ray.origin) - CONTACT_TOLERANCE;
+  const height = measureSignedDistance(clip, ray.origin) - CONTACT_MARGIN;
   const climb = dotVectors(clip.normal, ray.direction);
   if (height > 0) return { entry: climb < 0 ? -height / climb : Infinity, exit: Infinity };
   return { entry: 0, exit: climb > 0 ? -height / climb : Infinity };
@@ -36,8 +36,8 @@ function createBoxTest({ origin, direction }: Ray, visible: Interval): (box: Box
     let { entry, exit } = visible;
     for (let axis = 0; axis < 3; axis++) {
       // A zero component gives infinities of the right signs.
-      const low = (box[axis] - CONTACT_TOLERANCE - origin[axis]) / direction[axis];
-      const high = (box[axis + 3] + CONTACT_TOLERANCE - origin[axis]) / direction[axis];
+      const low = (box[axis] - CONTACT_MARGIN - origin[axis]) / direction[axis];
+      const high = (box[axis + 3] + CONTACT_MARGIN - origin[axis]) / direction[axis];
       const near = low < high ? low : high;
       const far = low < high ? high : low;
       if (near > entry) entry = near;
@@ -196,12 +196,9 @@ export function castRay(index: BodyIndex, ray: Ray, { clip, excludeIds }: QueryF
   const isIncluded = (body: Body) => !excludeIds?.has(body.id);
 
   const solidCrossings: Crossing[] = [];
-  for (const body of index.adds
-    .findItems(isBoxHit)
-    .concat(index.cuts.findItems(isBoxHit))
-    .filter(isIncluded)) {
-    collectCrossings(ray, body, body, body.growth, solidCrossings);
-  }
+  const operands = index.adds.findItems(isBoxHit).concat(index.cuts.findItems(isBoxHit)).filter(isIncluded);
+  const scale = getMaxToleranceScale(operands);
+  for (const body of operands) collectCrossings(ray, body, body, body.getGrowth(scale), solidCrossings);
   const solidHit = findSolidHit(ray, solidCrossings, visible, clip);
   // This also narrows `isBoxHit`. A component that is flush with the solid wins the pick.
   if (solidHit) visible.exit = solidHit.distance + CLIP_TOLERANCE;
@@ -220,9 +217,12 @@ export function castRay(index: BodyIndex, ray: Ray, { clip, excludeIds }: QueryF
 /** A point on the face of an add is inside, and a point on the face of a cut is not. */
 export function containsPoint(index: BodyIndex, point: Vec3): boolean {
   let deciding: Body | null = null;
-  for (const body of index.findOperands(createBoxAround(point, CONTACT_TOLERANCE))) {
+  const operands = index.findOperands(createBoxAround(point, CONTACT_MARGIN));
+  const scale = getMaxToleranceScale(operands);
+  for (const body of operands) {
     if (deciding && outranks(deciding, body)) continue;
-    if (body.getPieces().some(({ planes }) => isInsidePlanes(planes, point, body.growth))) deciding = body;
+    if (body.getPieces().some(({ planes }) => isInsidePlanes(planes, point, body.getGrowth(scale))))
+      deciding = body;
   }
   return deciding?.isAdd ?? false;
 }

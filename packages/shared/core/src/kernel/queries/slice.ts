@@ -2,18 +2,24 @@ import { crossVectors, normalizeVector, scaleVector, type Plane, type Vec3 } fro
 import type { Box } from '../geometry/box';
 import { measureLocalBox, type PlaneList } from '../geometry/frame';
 import type { Prism } from '../geometry/prism';
-import { HIDDEN_TAG, splitTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
-import { compareByRank, outranks, type Body } from '../model/body';
+import {
+  clipTaggedPolygon,
+  createPlaneFrame,
+  HIDDEN_TAG,
+  liftPolygon,
+  type PlaneFrame,
+  type TaggedPolygon,
+} from '../geometry/tagged-polygon';
+import { outranks, sortByRank, type Body } from '../model/body';
 import type { BodyIndex } from '../model/body-index';
 import type { Cover } from '../surface/cover';
 import { clipFace } from '../surface/face-clipper';
-import { liftPolygon, type FaceFrame } from '../surface/tile';
-import { CLIP_TOLERANCE, CONTACT_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
+import { CLIP_TOLERANCE, FLUSH_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
 import type { SliceFill } from '../types';
 
 /** Against parallel faces the plane counts as moved this far along its normal, so a plane on a face is stable. */
 const PLANE_SHIFT = 4e-6;
-const NEAR_PLANE: Box = [-Infinity, -Infinity, -CONTACT_TOLERANCE, Infinity, Infinity, CONTACT_TOLERANCE];
+const NEAR_PLANE: Box = [-Infinity, -Infinity, -FLUSH_TOLERANCE, Infinity, Infinity, FLUSH_TOLERANCE];
 
 /** Where the plane crosses one convex piece. */
 interface PieceSection extends Cover {
@@ -23,7 +29,7 @@ interface PieceSection extends Cover {
 }
 
 interface SliceFrame {
-  toWorld: FaceFrame;
+  toWorld: PlaneFrame;
   axisPlanes: PlaneList;
 }
 
@@ -32,7 +38,7 @@ function createSliceFrame({ normal, offset }: Plane): SliceFrame {
   const uAxis = normalizeVector(crossVectors(reference, normal));
   const vAxis = crossVectors(normal, uAxis);
   return {
-    toWorld: [...scaleVector(normal, offset), ...uAxis, ...vAxis],
+    toWorld: createPlaneFrame(scaleVector(normal, offset), uAxis, vAxis),
     axisPlanes: [...uAxis, 0, ...vAxis, 0, ...normal, offset],
   };
 }
@@ -40,7 +46,7 @@ function createSliceFrame({ normal, offset }: Plane): SliceFrame {
 function createBoxTest({ normal: [x, y, z], offset }: Plane): (box: Box) => boolean {
   const [lowX, lowY, lowZ] = [x < 0 ? 3 : 0, y < 0 ? 4 : 1, z < 0 ? 5 : 2];
   const [highX, highY, highZ] = [3 - lowX, 5 - lowY, 7 - lowZ];
-  const [min, max] = [offset - CONTACT_TOLERANCE, offset + CONTACT_TOLERANCE];
+  const [min, max] = [offset - FLUSH_TOLERANCE, offset + FLUSH_TOLERANCE];
   return (box) =>
     x * box[lowX] + y * box[lowY] + z * box[lowZ] <= max &&
     x * box[highX] + y * box[highY] + z * box[highZ] >= min;
@@ -88,10 +94,7 @@ function collectSections(
     const lines = box && listSectionLines(pieces[index].planes, axisPlanes);
     if (lines)
       sections.push({
-        minU: box[0],
-        minV: box[1],
-        maxU: box[3],
-        maxV: box[4],
+        rectangle: { minU: box[0], minV: box[1], maxU: box[3], maxV: box[4] },
         lines,
         material: null,
         body,
@@ -101,42 +104,31 @@ function collectSections(
   return sections;
 }
 
-function createSectionPolygon({ minU, minV, maxU, maxV, lines }: PieceSection): TaggedPolygon | null {
-  let polygon: TaggedPolygon | null = [
-    minU,
-    minV,
-    HIDDEN_TAG,
-    maxU,
-    minV,
-    HIDDEN_TAG,
-    maxU,
-    maxV,
-    HIDDEN_TAG,
-    minU,
-    maxV,
-    HIDDEN_TAG,
-  ];
-  for (let line = 0; polygon && line < lines.length; line += 3) {
-    polygon = splitTaggedPolygon(polygon, lines[line], lines[line + 1], lines[line + 2], HIDDEN_TAG, null);
-  }
-  return polygon;
+function createSectionPolygon({
+  rectangle: { minU, minV, maxU, maxV },
+  lines,
+}: PieceSection): TaggedPolygon | null {
+  // prettier-ignore
+  const polygon = [minU, minV, HIDDEN_TAG, maxU, minV, HIDDEN_TAG, maxU, maxV, HIDDEN_TAG, minU, maxV, HIDDEN_TAG];
+  return clipTaggedPolygon(polygon, lines, CLIP_TOLERANCE);
 }
 
 /** Sweeps along u to find the overlapping pairs, and gives each add the sections that override it. */
 function assignCovers(sections: PieceSection[]): void {
-  const sorted = sections.slice().sort((a, b) => a.minU - b.minU);
+  const sorted = sections.slice().sort((a, b) => a.rectangle.minU - b.rectangle.minU);
   for (let index = 0; index < sorted.length; index++) {
     const section = sorted[index];
-    const maxU = section.maxU - CLIP_TOLERANCE;
-    const minV = section.minV + CLIP_TOLERANCE;
-    const maxV = section.maxV - CLIP_TOLERANCE;
+    const maxU = section.rectangle.maxU - CLIP_TOLERANCE;
+    const minV = section.rectangle.minV + CLIP_TOLERANCE;
+    const maxV = section.rectangle.maxV - CLIP_TOLERANCE;
     for (
       let otherIndex = index + 1;
-      otherIndex < sorted.length && sorted[otherIndex].minU < maxU;
+      otherIndex < sorted.length && sorted[otherIndex].rectangle.minU < maxU;
       otherIndex++
     ) {
       const other = sorted[otherIndex];
-      if (other.minV >= maxV || other.maxV <= minV || other.body === section.body) continue;
+      if (other.rectangle.minV >= maxV || other.rectangle.maxV <= minV || other.body === section.body)
+        continue;
       const lower = outranks(section.body, other.body) ? other : section;
       if (lower.body.isAdd) (lower.covers ??= []).push(lower === other ? section : other);
     }
@@ -152,7 +144,7 @@ function collectSolidFills(bodies: Body[], frame: SliceFrame, fills: SliceFill[]
     const { body, covers } = section;
     const polygon = body.isAdd && createSectionPolygon(section);
     if (!polygon) continue;
-    const fragments = covers ? clipFace([polygon], 0, covers.sort(compareByRank), body).polygons : [polygon];
+    const fragments = covers ? (clipFace(body, [polygon], 0, sortByRank(covers))?.polygons ?? []) : [polygon];
     for (let index = 0; index < fragments.length; index++) {
       fills.push({
         volumeId: body.id,

@@ -14,12 +14,13 @@ import type { Body } from '../model/body';
 import type { BodyIndex } from '../model/body-index';
 import type { Cell } from '../surface/cell';
 import type { SurfaceCache } from '../surface/surface-cache';
-import { EDGE_DIRECTION, getUncutTiles, type Tile } from '../surface/tile';
-import { CONTACT_TOLERANCE } from '../tolerances';
+import { EDGE_DIRECTION, type Tile } from '../surface/tile';
+import { getUncutTiles } from '../surface/uncut-tiles';
+import { FLUSH_TOLERANCE } from '../tolerances';
 import type { QueryFilter, SnapFeatures } from '../types';
 
 /** Ends this close together meet. In metres. */
-const JOIN_TOLERANCE = 4 * CONTACT_TOLERANCE;
+const JOIN_TOLERANCE = 5e-4;
 /** Fragments whose directions have a larger dot product lie on one line. */
 const MIN_COLLINEAR_COSINE = 1 - 1e-8;
 
@@ -54,7 +55,7 @@ function measureSquaredDistanceToFragment(points: number[], offset: number, poin
 function findClipCrossing(start: Vec3, end: Vec3, clip: Plane): Vec3 | null {
   const startHeight = measureSignedDistance(clip, start);
   const endHeight = measureSignedDistance(clip, end);
-  if (startHeight > CONTACT_TOLERANCE === endHeight > CONTACT_TOLERANCE) return null;
+  if (startHeight > FLUSH_TOLERANCE === endHeight > FLUSH_TOLERANCE) return null;
   return interpolatePoints(start, end, Math.min(1, Math.max(0, startHeight / (startHeight - endHeight))));
 }
 
@@ -84,8 +85,7 @@ function clipEdges({ edges, surfaces }: Tile, clip: Plane): number[] {
     const start = readPoint(edges, offset);
     const end = readPoint(edges, offset + 3);
     const crossing = findClipCrossing(start, end, clip);
-    if (measureSignedDistance(clip, start) <= CONTACT_TOLERANCE)
-      appendFragment(points, start, crossing ?? end);
+    if (measureSignedDistance(clip, start) <= FLUSH_TOLERANCE) appendFragment(points, start, crossing ?? end);
     else if (crossing) appendFragment(points, crossing, end);
   }
   for (const { polygons } of surfaces)

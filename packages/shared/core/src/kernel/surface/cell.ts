@@ -1,9 +1,11 @@
 import { doBoxesOverlap, intersectBoxes, padBox, type Box } from '../geometry/box';
 import { createOrientedBox, measureWorldBox } from '../geometry/frame';
 import type { Body } from '../model/body';
-import { CONTACT_TOLERANCE } from '../tolerances';
+import { CONTACT_MARGIN } from '../tolerances';
 import { collectContacts, type Contact } from './contact';
-import { evaluateSolidTile, type Tile } from './tile';
+import { ContactChanges } from './contact-changes';
+import { evaluateSolidTile } from './solid-tile';
+import type { Tile } from './tile';
 
 /** A cell is split when that would keep more than this many contacts out of one half or the other. */
 const MAX_SEPARABLE_CONTACTS = 10;
@@ -36,6 +38,7 @@ export class Cell {
   private splitAxis = NO_AXIS;
   private children: Cell[] | null = null;
   private tile: Tile | null = null;
+  private changes: ContactChanges | null = null;
 
   constructor(host: Body, localBox: Box, worldBox: Box) {
     this.host = host;
@@ -56,18 +59,10 @@ export class Cell {
     knownContacts?: Contact[],
   ): void {
     if (!this.isStale || shouldSkip(this)) return;
-    let contacts: Contact[] | undefined;
-    if (!this.children || this.splitAxis !== this.chooseSplitAxis()) {
-      this.clear(environment);
-      contacts = knownContacts ?? this.findContacts(environment.findOperands(this.worldBox));
-      this.subdivide(contacts);
-      if (!this.children) {
-        this.tile = evaluateSolidTile(this.host, this.localBox, contacts);
-        environment.addTile(this.tile);
-        this.isStale = false;
-        return;
-      }
-    }
+    const hasValidSplit = this.children && this.splitAxis === this.chooseSplitAxis();
+    const contacts = hasValidSplit ? undefined : this.evaluate(environment, knownContacts);
+    this.isStale = false;
+    if (!this.children) return;
     for (const child of this.children)
       child.refresh(
         environment,
@@ -94,7 +89,29 @@ export class Cell {
 
   /** Returns the tile that this cell would have if `bodies` were its only neighbors. */
   evaluateAmong(bodies: Body[]): Tile {
-    return evaluateSolidTile(this.host, this.localBox, this.findContacts(bodies));
+    return evaluateSolidTile(this.host, this.localBox, this.findContacts(bodies), null);
+  }
+
+  /** Gives this cell either an up-to-date tile or new children. Returns its contacts if it had to find them. */
+  private evaluate(environment: CellEnvironment, knownContacts?: Contact[]): Contact[] | undefined {
+    const { tile } = this;
+    const changes = this.changes?.listEffective(this.host, this.localBox);
+    this.changes = null;
+    if (changes?.length === 0) return undefined;
+
+    this.clear(environment);
+    const contacts = knownContacts ?? this.findContacts(environment.findOperands(this.worldBox));
+    this.subdivide(contacts);
+    if (!this.children) {
+      this.tile = evaluateSolidTile(
+        this.host,
+        this.localBox,
+        contacts,
+        tile && changes ? { tile, changes } : null,
+      );
+      environment.addTile(this.tile);
+    }
+    return contacts;
   }
 
   private findContacts(bodies: Body[]): Contact[] {
@@ -112,6 +129,7 @@ export class Cell {
   private invalidate(contact: Contact, countChange: number): void {
     if (!this.isTouchedBy(contact)) return;
     this.isStale = true;
+    if (this.tile) (this.changes ??= new ContactChanges()).record(contact, countChange > 0);
     if (!this.children) return;
     this.countContact(contact, countChange);
     this.children[0].invalidate(contact, countChange);
@@ -162,5 +180,5 @@ export class Cell {
 
 /** Returns an unevaluated cell that holds the whole of `host`. */
 export function createRootCell(host: Body): Cell {
-  return new Cell(host, padBox(host.localBox, CONTACT_TOLERANCE), padBox(host.box, CONTACT_TOLERANCE));
+  return new Cell(host, padBox(host.localBox, CONTACT_MARGIN), padBox(host.box, CONTACT_MARGIN));
 }

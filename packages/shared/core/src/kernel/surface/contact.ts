@@ -1,76 +1,84 @@
 import type { Transform } from '../../math';
 import type { Box } from '../geometry/box';
 import { measureLocalBox, type PlaneList } from '../geometry/frame';
+import type { Piece } from '../geometry/prism';
 import type { Body } from '../model/body';
+
+/** A piece fills its box when the ratio of their volumes is above this. */
+const MIN_FILL_RATIO = 1 - 1e-12;
 
 /** A convex piece of `body` that may touch a host volume. */
 export interface Contact {
   body: Body;
+  piece: Piece;
   /** In the host's local frame. */
   box: Box;
-  /** In world space. */
-  planes: PlaneList;
 }
 
-/** A contact within one cell. Its `planes` are in the host's local frame, and only those that cross the cell. */
-export type LocalContact = Contact;
+/** A contact as seen from one cell of the host. */
+export interface LocalContact {
+  body: Body;
+  box: Box;
+  /** In the host's local frame, and only those that cross the cell: to a column, the slab under it is one plane. */
+  planes: PlaneList;
+}
 
 /** Appends to `contacts` the pieces of `body` that reach `localBox` of `host`. */
 export function collectContacts(host: Body, localBox: Box, body: Body, contacts: Contact[]): Contact[] {
   const axisPlanes = host.getAxisPlanes();
   const pieces = body.getPieces();
   for (let index = 0; index < pieces.length; index++) {
-    const box = measureLocalBox(pieces[index].orientedBox, axisPlanes, localBox);
-    if (box) contacts.push({ body, box, planes: pieces[index].planes });
+    const piece = pieces[index];
+    const box = measureLocalBox(piece.orientedBox, axisPlanes, localBox);
+    if (box) contacts.push({ body, piece, box });
   }
   return contacts;
 }
 
-/**
- * Moves `contacts` into the frame `world` and reduces them to `localBox`. Seen from a column, the slab under it
- * becomes one plane, and this is done once for all the faces in the box.
- */
-export function localizeContacts(contacts: Contact[], world: Transform, localBox: Box): LocalContact[] {
-  const {
-    0: xx,
-    1: xy,
-    2: xz,
-    4: yx,
-    5: yy,
-    6: yz,
-    8: zx,
-    9: zy,
-    10: zz,
-    12: originX,
-    13: originY,
-    14: originZ,
-  } = world;
-  const halfX = (localBox[3] - localBox[0]) / 2;
-  const halfY = (localBox[4] - localBox[1]) / 2;
-  const halfZ = (localBox[5] - localBox[2]) / 2;
-  const centerX = localBox[0] + halfX;
-  const centerY = localBox[1] + halfY;
-  const centerZ = localBox[2] + halfZ;
+/** Most neighbors are boxes parallel to the host, whose planes need no arithmetic. Returns null for any other. */
+function listAlignedPlanes({ box, piece }: Contact, cellBox: Box): PlaneList | null {
+  const { 0: minX, 1: minY, 2: minZ, 3: maxX, 4: maxY, 5: maxZ } = box;
+  if (piece.volume < (maxX - minX) * (maxY - minY) * (maxZ - minZ) * MIN_FILL_RATIO) return null;
+  const planes: PlaneList = [];
+  if (minZ > cellBox[2]) planes.push(0, 0, -1, -minZ);
+  if (maxZ < cellBox[5]) planes.push(0, 0, 1, maxZ);
+  if (minY > cellBox[1]) planes.push(0, -1, 0, -minY);
+  if (maxY < cellBox[4]) planes.push(0, 1, 0, maxY);
+  if (minX > cellBox[0]) planes.push(-1, 0, 0, -minX);
+  if (maxX < cellBox[3]) planes.push(1, 0, 0, maxX);
+  return planes;
+}
 
+/** Returns null when one of `planes` has the whole cell outside it. */
+function transformPlanes(planes: PlaneList, world: Transform, cellBox: Box): PlaneList | null {
+  const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz, 8: zx, 9: zy, 10: zz } = world;
+  const { 12: originX, 13: originY, 14: originZ } = world;
+  const { 0: minX, 1: minY, 2: minZ, 3: maxX, 4: maxY, 5: maxZ } = cellBox;
+  const localPlanes: PlaneList = [];
+  for (let index = 0; index < planes.length; index += 4) {
+    const worldX = planes[index];
+    const worldY = planes[index + 1];
+    const worldZ = planes[index + 2];
+    const x = xx * worldX + xy * worldY + xz * worldZ;
+    const y = yx * worldX + yy * worldY + yz * worldZ;
+    const z = zx * worldX + zy * worldY + zz * worldZ;
+    const offset = planes[index + 3] - (originX * worldX + originY * worldY + originZ * worldZ);
+    if (x * (x > 0 ? maxX : minX) + y * (y > 0 ? maxY : minY) + z * (z > 0 ? maxZ : minZ) <= offset) continue;
+    if (x * (x > 0 ? minX : maxX) + y * (y > 0 ? minY : maxY) + z * (z > 0 ? minZ : maxZ) > offset)
+      return null;
+    localPlanes.push(x, y, z, offset);
+  }
+  return localPlanes;
+}
+
+/** Moves `contacts` into the frame `world` and reduces them to `cellBox`, once for all the faces in that cell. */
+export function localizeContacts(contacts: Contact[], world: Transform, cellBox: Box): LocalContact[] {
   const localContacts: LocalContact[] = [];
-  for (let contactIndex = 0; contactIndex < contacts.length; contactIndex++) {
-    const { body, box, planes } = contacts[contactIndex];
-    const localPlanes: PlaneList = [];
-    let isSeparated = false;
-    for (let index = 0; index < planes.length && !isSeparated; index += 4) {
-      const worldX = planes[index];
-      const worldY = planes[index + 1];
-      const worldZ = planes[index + 2];
-      const x = xx * worldX + xy * worldY + xz * worldZ;
-      const y = yx * worldX + yy * worldY + yz * worldZ;
-      const z = zx * worldX + zy * worldY + zz * worldZ;
-      const offset = planes[index + 3] - (originX * worldX + originY * worldY + originZ * worldZ);
-      const distance = x * centerX + y * centerY + z * centerZ - offset;
-      const radius = (x < 0 ? -x : x) * halfX + (y < 0 ? -y : y) * halfY + (z < 0 ? -z : z) * halfZ;
-      if (distance > radius) isSeparated = true;
-      else if (distance > -radius) localPlanes.push(x, y, z, offset);
-    }
-    if (!isSeparated) localContacts.push({ body, box, planes: localPlanes });
+  for (let index = 0; index < contacts.length; index++) {
+    const contact = contacts[index];
+    const planes =
+      listAlignedPlanes(contact, cellBox) ?? transformPlanes(contact.piece.planes, world, cellBox);
+    if (planes) localContacts.push({ body: contact.body, box: contact.box, planes });
   }
   return localContacts;
 }

@@ -1,45 +1,53 @@
 import { sumMagnitudes } from '../geometry/frame';
+import type { LineList } from '../geometry/tagged-polygon';
 import { outranks, type Body } from '../model/body';
-import {
-  CLIP_TOLERANCE,
-  CONTACT_TOLERANCE,
-  PARALLEL_TOLERANCE,
-  RELATIVE_ROUNDING_ERROR,
-} from '../tolerances';
+import { CLIP_TOLERANCE, PARALLEL_TOLERANCE, RELATIVE_ROUNDING_ERROR } from '../tolerances';
 import type { LocalContact } from './contact';
-import type { Face, Rectangle } from './face';
+import { createRectangle, projectBox, type Face, type Rectangle } from './face';
+
+/** A growth lead above this exceeds the rounding error anywhere within the distance limit. */
+const SAFE_GROWTH_LEAD = 2e-9;
+const MAX_PARALLEL_SQUARED_SLOPE = PARALLEL_TOLERANCE ** 2;
+
+// Most contacts miss a face or cover all of it. These shared values save allocating anything for those.
+const NO_LINES: LineList = [];
+const WHOLE_PLANE: Rectangle = { minU: -Infinity, minV: -Infinity, maxU: Infinity, maxV: Infinity };
+const scratchRectangle = createRectangle();
 
 /** The convex region of a face that lies inside one piece of another volume. */
-export interface Cover extends Rectangle {
-  /** a, b and c for each line. The region is where every `a·u + b·v + c <= 0`: the whole face if there is none. */
-  lines: number[];
+export interface Cover {
+  /** Empty when the region is the whole face. */
+  lines: LineList;
+  /** Contains the region. */
+  rectangle: Rectangle;
   /** The add volume that the face exposes in this region, or null when the face is no surface there. */
   material: Body | null;
-}
-
-/**
- * Returns how far the grown face of `host` lies beyond a coplanar grown face of `other`. Seen from `other` it is
- * the exact opposite, and it is never lost in rounding, so exactly one of the two faces survives.
- */
-function measureGrowthLead(host: Body, other: Body): number {
-  const lead = host.growth - other.growth;
-  const roundingError = RELATIVE_ROUNDING_ERROR * (measureReach(host) + measureReach(other));
-  if (lead > roundingError || lead < -roundingError) return lead;
-  return outranks(host, other) ? roundingError : -roundingError;
 }
 
 function measureReach({ box }: Body): number {
   return sumMagnitudes(box[0], box[1], box[2]) + sumMagnitudes(box[3], box[4], box[5]);
 }
 
+/** Returns how much growth adds to the distance of a face of `host` from a parallel plane of `other`. */
+function measureGrowthShift(host: Body, other: Body, isSameDirection: boolean): number {
+  const scale = host.toleranceScale > other.toleranceScale ? host.toleranceScale : other.toleranceScale;
+  if (!isSameDirection) return -(host.getGrowth(scale) + other.getGrowth(scale));
+  // Seen from `other` the lead is the exact opposite. It is never lost in rounding, so one face alone survives.
+  const lead = host.getGrowth(scale) - other.getGrowth(scale);
+  if (lead > SAFE_GROWTH_LEAD || lead < -SAFE_GROWTH_LEAD) return lead;
+  const size = Math.max(Math.abs(lead), RELATIVE_ROUNDING_ERROR * (measureReach(host) + measureReach(other)));
+  return outranks(host, other) ? size : -size;
+}
+
 /** Returns the lines that the planes of `contact` draw across `face`, or null when one excludes all of it. */
-function listCoverLines(host: Body, face: Face, { body, planes }: LocalContact): number[] | null {
-  const { side } = face;
-  const halfU = (face.maxU - face.minU) / 2;
-  const halfV = (face.maxV - face.minV) / 2;
-  const centerU = face.minU + halfU;
-  const centerV = face.minV + halfV;
-  const lines: number[] = [];
+function listCoverLines(
+  host: Body,
+  face: Face,
+  { body, planes }: LocalContact,
+  tolerance: number,
+): LineList | null {
+  const { side, minU, minV, maxU, maxV } = face;
+  let lines: LineList | undefined;
   for (let index = 0; index < planes.length; index += 4) {
     const x = planes[index];
     const y = planes[index + 1];
@@ -48,56 +56,37 @@ function listCoverLines(host: Body, face: Face, { body, planes }: LocalContact):
     const a = side ? x * side.directionX + y * side.directionY : x;
     const b = side ? z : y;
     let c = (side ? x * side.x + y * side.y : z * face.z) - planes[index + 3];
-    const slope = Math.sqrt(a * a + b * b);
-    if (slope < PARALLEL_TOLERANCE) {
+    const squaredSlope = a * a + b * b;
+    if (squaredSlope < MAX_PARALLEL_SQUARED_SLOPE) {
       const alignment = side ? x * side.directionY - y * side.directionX : z * face.normalZ;
-      c += alignment > 0 ? measureGrowthLead(host, body) : -(host.growth + body.growth);
+      c += measureGrowthShift(host, body, alignment > 0);
     }
-    const distance = a * centerU + b * centerV + c;
-    const radius = (a < 0 ? -a : a) * halfU + (b < 0 ? -b : b) * halfV - slope * CLIP_TOLERANCE;
-    if (distance >= radius) return null;
-    if (distance > -radius) lines.push(a / slope, b / slope, c / slope);
+    const slope = Math.sqrt(squaredSlope);
+    const margin = slope * tolerance;
+    if (a * (a > 0 ? maxU : minU) + b * (b > 0 ? maxV : minV) + c <= margin) continue;
+    if (a * (a > 0 ? minU : maxU) + b * (b > 0 ? minV : maxV) + c >= -margin) return null;
+    (lines ??= []).push(a / slope, b / slope, c / slope);
   }
-  return lines;
-}
-
-function createCover(host: Body, face: Face, contact: LocalContact): Cover | null {
-  const { body, box } = contact;
-  const { side } = face;
-  const minV = box[side ? 2 : 1];
-  const maxV = box[side ? 5 : 4];
-  if (minV >= face.maxV - CLIP_TOLERANCE || maxV <= face.minV + CLIP_TOLERANCE) return null;
-  let minU = box[0];
-  let maxU = box[3];
-  if (side) {
-    const { directionX, directionY } = side;
-    minU =
-      (box[directionX > 0 ? 0 : 3] - side.x) * directionX +
-      (box[directionY > 0 ? 1 : 4] - side.y) * directionY;
-    maxU =
-      (box[directionX > 0 ? 3 : 0] - side.x) * directionX +
-      (box[directionY > 0 ? 4 : 1] - side.y) * directionY;
-  } else if (box[2] > face.z + CONTACT_TOLERANCE || box[5] < face.z - CONTACT_TOLERANCE) {
-    return null;
-  }
-  if (minU >= face.maxU - CLIP_TOLERANCE || maxU <= face.minU + CLIP_TOLERANCE) return null;
-
-  const lines = listCoverLines(host, face, contact);
-  if (!lines) return null;
-  // The face is a surface where its volume overrides the opposite state: an add in a void, or a cut in an add.
-  const isSurface = body.isCut !== host.isCut && outranks(host, body);
-  const add = host.isCut ? body : host;
-  return { minU, minV, maxU, maxV, lines, material: isSurface ? add : null };
+  return lines ?? NO_LINES;
 }
 
 /** `contacts` are sorted by rank, highest first, and so is the result. */
 export function listCovers(host: Body, face: Face, contacts: LocalContact[]): Cover[] {
+  const tolerance = CLIP_TOLERANCE * host.toleranceScale;
   const covers: Cover[] = [];
   for (let index = 0; index < contacts.length; index++) {
-    const cover = createCover(host, face, contacts[index]);
-    if (!cover) continue;
-    covers.push(cover);
-    if (cover.lines.length === 0) break;
+    const contact = contacts[index];
+    if (!projectBox(face, contact.box, -tolerance, scratchRectangle)) continue;
+    const lines = listCoverLines(host, face, contact, tolerance);
+    if (!lines) continue;
+    const { body } = contact;
+    // The face is a surface where its volume overrides the opposite state: an add in a void, or a cut in an add.
+    const isSurface = body.isCut !== host.isCut && outranks(host, body);
+    const add = host.isCut ? body : host;
+    const { minU, minV, maxU, maxV } = scratchRectangle;
+    const rectangle = lines === NO_LINES ? WHOLE_PLANE : { minU, minV, maxU, maxV };
+    covers.push({ lines, rectangle, material: isSurface ? add : null });
+    if (lines === NO_LINES) break;
   }
   return covers;
 }

@@ -1,42 +1,50 @@
-import { splitTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
+import { clipTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
 import type { Body } from '../model/body';
 import { CLIP_TOLERANCE } from '../tolerances';
 import type { Cover } from './cover';
+
+/** With no more covers than this, trying each on a polygon is quicker than first selecting the relevant ones. */
+const MAX_UNSELECTED_COVERS = 2;
+const TOUCH_TOLERANCE = 1e-9;
 
 /** The parts of a face that belong to the solid's surface. */
 export interface Fragments {
   polygons: TaggedPolygon[];
   /** The add volume behind each of `polygons`. */
   materials: Body[];
-  /** `polygons` use the edge tags below this number. */
-  tagCount: number;
 }
 
-type Overlap = 'none' | 'partial' | 'whole';
+interface ClipState extends Fragments {
+  nextTag: number;
+  tolerance: number;
+}
 
-/** May answer `partial` for a cover that only comes close to `polygon`. */
-function classifyOverlap(polygon: TaggedPolygon, lines: number[]): Overlap {
-  let overlap: Overlap = 'whole';
+/** May answer `partial` for a region that only comes close to `polygon`. */
+function classifyOverlap(
+  polygon: TaggedPolygon,
+  lines: number[],
+  tolerance: number,
+): 'none' | 'partial' | 'whole' {
+  let isWhole = true;
   for (let line = 0; line < lines.length; line += 3) {
     const a = lines[line];
     const b = lines[line + 1];
-    const insideLimit = -lines[line + 2] - CLIP_TOLERANCE;
-    const outsideLimit = -lines[line + 2] + CLIP_TOLERANCE;
+    const c = lines[line + 2];
     let hasInside = false;
     let hasOutside = false;
     for (let index = 0; index < polygon.length && !(hasInside && hasOutside); index += 3) {
-      const position = a * polygon[index] + b * polygon[index + 1];
-      if (position > outsideLimit) hasOutside = true;
-      else if (position < insideLimit) hasInside = true;
+      const distance = a * polygon[index] + b * polygon[index + 1] + c;
+      if (distance > tolerance) hasOutside = true;
+      else if (distance < -tolerance) hasInside = true;
     }
     if (hasOutside && !hasInside) return 'none';
-    if (hasOutside) overlap = 'partial';
+    if (hasOutside) isWhole = false;
   }
-  return overlap;
+  return isWhole ? 'whole' : 'partial';
 }
 
 /**
- * Appends to `relevant` the covers, from `firstIndex` on, that can change a part of `polygon`. Returns the
+ * Appends to `selected` the covers, from `firstIndex` on, that may change a part of `polygon`, and returns the
  * material of the rest. A cover of the whole polygon makes all lower ones irrelevant, which culls buried faces.
  */
 function selectCovers(
@@ -44,7 +52,8 @@ function selectCovers(
   covers: Cover[],
   firstIndex: number,
   background: Body | null,
-  relevant: Cover[],
+  tolerance: number,
+  selected: Cover[],
 ): Body | null {
   let minU = polygon[0];
   let maxU = minU;
@@ -58,77 +67,115 @@ function selectCovers(
     if (v < minV) minV = v;
     else if (v > maxV) maxV = v;
   }
-  minU += CLIP_TOLERANCE;
-  minV += CLIP_TOLERANCE;
-  maxU -= CLIP_TOLERANCE;
-  maxV -= CLIP_TOLERANCE;
+  // Skips the covers that only touch the polygon, as a row of windows does the strip above it.
+  minU += TOUCH_TOLERANCE;
+  minV += TOUCH_TOLERANCE;
+  maxU -= TOUCH_TOLERANCE;
+  maxV -= TOUCH_TOLERANCE;
 
   let material = background;
   for (let index = firstIndex; index < covers.length; index++) {
     const cover = covers[index];
-    if (cover.minU >= maxU || cover.maxU <= minU || cover.minV >= maxV || cover.maxV <= minV) continue;
-    const overlap = classifyOverlap(polygon, cover.lines);
-    if (overlap === 'partial') relevant.push(cover);
+    const { rectangle } = cover;
+    if (rectangle.minU > maxU || rectangle.maxU < minU || rectangle.minV > maxV || rectangle.maxV < minV)
+      continue;
+    const overlap = classifyOverlap(polygon, cover.lines, tolerance);
+    if (overlap === 'partial') selected.push(cover);
     if (overlap !== 'whole') continue;
     material = cover.material;
     break;
   }
-  while (relevant.length > 0 && relevant[relevant.length - 1].material === material) relevant.pop();
+  removeIneffectiveCovers(selected, material);
+  if (selected.length > MAX_UNSELECTED_COVERS)
+    promoteCentralCover(selected, (minU + maxU) / 2, (minV + maxV) / 2);
   return material;
 }
 
-function addFragment(fragments: Fragments, polygon: TaggedPolygon, material: Body | null): void {
-  if (!material) return;
-  fragments.polygons.push(polygon);
-  fragments.materials.push(material);
+/** The lowest covers change nothing while they give the same material as the background. */
+function removeIneffectiveCovers(covers: Cover[], background: Body | null): void {
+  while (covers.length > 0 && covers[covers.length - 1].material === background) covers.pop();
 }
 
-function clipPolygon(
+/** Covers of one material can go in any order. Starting with a large, central one leaves the fewest fragments. */
+function promoteCentralCover(covers: Cover[], u: number, v: number): void {
+  const first = covers[0];
+  let bestIndex = 0;
+  let minDistance = Infinity;
+  for (let index = 0; index < covers.length && covers[index].material === first.material; index++) {
+    const { lines } = covers[index];
+    let distance = -Infinity;
+    for (let line = 0; line < lines.length && distance < minDistance; line += 3) {
+      const lineDistance = lines[line] * u + lines[line + 1] * v + lines[line + 2];
+      if (lineDistance > distance) distance = lineDistance;
+    }
+    if (distance >= minDistance - TOUCH_TOLERANCE) continue;
+    minDistance = distance;
+    bestIndex = index;
+  }
+  covers[0] = covers[bestIndex];
+  covers[bestIndex] = first;
+}
+
+function addFragment(state: ClipState, polygon: TaggedPolygon, material: Body | null): void {
+  if (!material) return;
+  state.polygons.push(polygon);
+  state.materials.push(material);
+}
+
+/** Cuts the first cover out of `polygon`, and goes on with the remaining covers in each part outside it. */
+function clipFragment(
   polygon: TaggedPolygon,
-  covers: Cover[],
+  candidates: Cover[],
   firstIndex: number,
   background: Body | null,
-  fragments: Fragments,
+  state: ClipState,
 ): void {
-  if (firstIndex === covers.length) return addFragment(fragments, polygon, background);
-  const relevant: Cover[] = [];
-  const material = selectCovers(polygon, covers, firstIndex, background, relevant);
-  for (let index = 0; index < relevant.length; index++) {
-    const { lines } = relevant[index];
+  const { tolerance } = state;
+  const shouldSelect = candidates.length - firstIndex > MAX_UNSELECTED_COVERS;
+  const covers = shouldSelect ? [] : candidates;
+  const uncovered = shouldSelect
+    ? selectCovers(polygon, candidates, firstIndex, background, tolerance, covers)
+    : background;
+  for (let index = shouldSelect ? 0 : firstIndex; index < covers.length; index++) {
+    const { lines, material } = covers[index];
     const outsideParts: TaggedPolygon[] = [];
-    let inside: TaggedPolygon | null = polygon;
-    for (let line = 0; inside && line < lines.length; line += 3) {
-      inside = splitTaggedPolygon(
-        inside,
-        lines[line],
-        lines[line + 1],
-        lines[line + 2],
-        fragments.tagCount++,
-        outsideParts,
-      );
-    }
+    const inside = clipTaggedPolygon(polygon, lines, tolerance, state.nextTag, outsideParts);
     // A cover that turns out to miss the polygon leaves it in one piece.
     if (!inside) continue;
-    addFragment(fragments, inside, relevant[index].material);
+    state.nextTag += lines.length / 3;
+    addFragment(state, inside, material);
     for (let part = 0; part < outsideParts.length; part++)
-      clipPolygon(outsideParts[part], relevant, index + 1, material, fragments);
+      clipFragment(outsideParts[part], covers, index + 1, uncovered, state);
     return;
   }
-  addFragment(fragments, polygon, material);
+  addFragment(state, polygon, uncovered);
 }
 
 /**
- * Returns the parts of `polygons` that have a material. The first of `covers` that contains a point gives its
- * material, and `background` applies where none does. `polygons` use the edge tags below `tagCount`.
+ * Returns the parts of `polygons`, on a face of `host`, that have a material, or null when there are none. The
+ * first of `covers` that contains a point gives its material. Consumes `covers`. New edges get tags from `tagCount` on.
  */
 export function clipFace(
+  host: Body,
   polygons: TaggedPolygon[],
   tagCount: number,
   covers: Cover[],
-  background: Body | null,
-): Fragments {
-  const fragments: Fragments = { polygons: [], materials: [], tagCount };
+): Fragments | null {
+  let background = host.isCut ? null : host;
+  if (covers.length > 0 && covers[covers.length - 1].lines.length === 0) background = covers.pop()!.material;
+  removeIneffectiveCovers(covers, background);
+  // Most faces are wholly buried or wholly exposed.
+  if (covers.length === 0 && !background) return null;
+  if (covers.length === 0 && background && polygons.length === 1)
+    return { polygons, materials: [background] };
+
+  const state: ClipState = {
+    polygons: [],
+    materials: [],
+    nextTag: tagCount,
+    tolerance: CLIP_TOLERANCE * host.toleranceScale,
+  };
   for (let index = 0; index < polygons.length; index++)
-    clipPolygon(polygons[index], covers, 0, background, fragments);
-  return fragments;
+    clipFragment(polygons[index], covers, 0, background, state);
+  return state.polygons.length > 0 ? state : null;
 }

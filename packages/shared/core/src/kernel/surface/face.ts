@@ -2,8 +2,14 @@ import type { FaceId } from '../../records';
 import type { Box } from '../geometry/box';
 import type { Prism } from '../geometry/prism';
 import type { ConvexPart, Profile, ProfileSide } from '../geometry/profile';
-import { HIDDEN_TAG, OUTLINE_TAG, splitTaggedPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
-import { CLIP_TOLERANCE } from '../tolerances';
+import {
+  clipTaggedPolygon,
+  HIDDEN_TAG,
+  OUTLINE_TAG,
+  type LineList,
+  type TaggedPolygon,
+} from '../geometry/tagged-polygon';
+import { CLIP_TOLERANCE, CONTACT_MARGIN } from '../tolerances';
 
 /** Sides that turn by less than 25° are facets of a curve, such as those of a round column. */
 const SMOOTH_TURN_COSINE = 0.906;
@@ -34,12 +40,12 @@ export interface Face extends Rectangle {
 
 function clipPartToBox(part: ConvexPart, box: Box): TaggedPolygon | null {
   if (part.minX > box[3] || part.maxX < box[0] || part.minY > box[4] || part.maxY < box[1]) return null;
-  let polygon: TaggedPolygon | null = part.polygon;
-  if (part.minX < box[0]) polygon = splitTaggedPolygon(polygon, -1, 0, box[0], HIDDEN_TAG, null);
-  if (polygon && part.maxX > box[3]) polygon = splitTaggedPolygon(polygon, 1, 0, -box[3], HIDDEN_TAG, null);
-  if (polygon && part.minY < box[1]) polygon = splitTaggedPolygon(polygon, 0, -1, box[1], HIDDEN_TAG, null);
-  if (polygon && part.maxY > box[4]) polygon = splitTaggedPolygon(polygon, 0, 1, -box[4], HIDDEN_TAG, null);
-  return polygon;
+  const lines: LineList = [];
+  if (part.minX < box[0]) lines.push(-1, 0, box[0]);
+  if (part.maxX > box[3]) lines.push(1, 0, -box[3]);
+  if (part.minY < box[1]) lines.push(0, -1, box[1]);
+  if (part.maxY > box[4]) lines.push(0, 1, -box[4]);
+  return clipTaggedPolygon(part.polygon, lines, CLIP_TOLERANCE);
 }
 
 function collectCaps({ localBox }: Prism, { parts, tagCount }: Profile, box: Box, faces: Face[]): void {
@@ -103,4 +109,37 @@ export function listFacesInBox(prism: Prism, box: Box, hidesFacets: boolean): Fa
     if (face) faces.push(face);
   }
   return faces;
+}
+
+export function createRectangle(): Rectangle {
+  return { minU: NaN, minV: NaN, maxU: NaN, maxV: NaN };
+}
+
+/**
+ * Returns whether the local `box` comes within `margin` of `face`; a negative margin asks for an overlap. If it
+ * does, `rectangle` is set to what the box spans in the face's plane.
+ */
+export function projectBox(face: Face, box: Box, margin: number, rectangle: Rectangle): boolean {
+  const { side } = face;
+  if (!side && (box[2] > face.z + CONTACT_MARGIN || box[5] < face.z - CONTACT_MARGIN)) return false;
+  const minV = box[side ? 2 : 1];
+  const maxV = box[side ? 5 : 4];
+  if (minV > face.maxV + margin || maxV < face.minV - margin) return false;
+  let minU = box[0];
+  let maxU = box[3];
+  if (side) {
+    const { directionX, directionY } = side;
+    const lowX = minU - side.x;
+    const highX = maxU - side.x;
+    const lowY = box[1] - side.y;
+    const highY = box[4] - side.y;
+    minU = (directionX > 0 ? lowX : highX) * directionX + (directionY > 0 ? lowY : highY) * directionY;
+    maxU = (directionX > 0 ? highX : lowX) * directionX + (directionY > 0 ? highY : lowY) * directionY;
+  }
+  if (minU > face.maxU + margin || maxU < face.minU - margin) return false;
+  rectangle.minU = minU;
+  rectangle.minV = minV;
+  rectangle.maxU = maxU;
+  rectangle.maxV = maxV;
+  return true;
 }

@@ -1,97 +1,150 @@
-import { compareByRank, type Body } from '../model/body';
-import { CONTACT_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
+import type { PlaneList } from '../geometry/frame';
+import { sortByRank, type Body } from '../model/body';
+import { CONTACT_MARGIN, FLUSH_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
 import type { LocalContact } from './contact';
-import type { Face } from './face';
+import { createRectangle, projectBox, type Face, type Rectangle } from './face';
 import { appendSubsegment, type SegmentList } from './outline';
 
-const MIN_PARALLEL_COSINE = 1 - (PARALLEL_TOLERANCE * PARALLEL_TOLERANCE) / 2;
+const MIN_PARALLEL_COSINE = Math.sqrt(1 - PARALLEL_TOLERANCE ** 2);
 
-/** A stretch of an outline segment, in fractions of its length, along which `body` lies just outside the outline. */
+/** A contact as seen from one face. */
+interface Neighbor {
+  body: Body;
+  rectangle: Rectangle;
+  /** For each plane: a, b and c of its distance `a·u + b·v + c`, then the cosine between it and the face. */
+  planes: number[];
+}
+
+/** A stretch of an outline segment, in fractions of its length, along which `body` lies just beyond the outline. */
 interface Span {
   body: Body;
   from: number;
   to: number;
-  /** Whether `body` is on the side of the face's plane that the prism's normal points to, and on the other side. */
+  /** Whether `body` is on the side of the face's plane that the host's normal points to, and on the other side. */
   isAbove: boolean;
   isBelow: boolean;
 }
 
-/** Returns whether a face of `contact` lies in the plane of `face` and would make a surface that faces the same way. */
-function canContinueFace(host: Body, face: Face, { body, planes }: LocalContact): boolean {
-  const { side } = face;
-  const sign = body.isCut === host.isCut ? 1 : -1;
-  for (let index = 0; index < planes.length; index += 4) {
-    const alignment = side
-      ? planes[index] * side.directionY - planes[index + 1] * side.directionX
-      : planes[index + 2] * face.normalZ;
-    if (alignment * sign < MIN_PARALLEL_COSINE) continue;
-    const { [index]: x, [index + 1]: y, [index + 2]: z } = planes;
-    const a = side ? x * side.directionX + y * side.directionY : x;
-    const b = side ? z : y;
-    const c = (side ? x * side.x + y * side.y : z * face.z) - planes[index + 3];
-    const variation = Math.abs(a) * (face.maxU - face.minU) + Math.abs(b) * (face.maxV - face.minV);
-    if (Math.abs(a * face.minU + b * face.minV + c) <= variation + CONTACT_TOLERANCE) return true;
-  }
-  return false;
+/** Returns whether the nearly parallel plane at `planes[start]` may touch `face`. */
+function isNearFace({ side, z, minU, minV, maxU, maxV }: Face, planes: PlaneList, start: number): boolean {
+  const cornerX = side ? side.x + side.directionX * minU : minU;
+  const cornerY = side ? side.y + side.directionY * minU : minV;
+  const distance =
+    planes[start] * cornerX +
+    planes[start + 1] * cornerY +
+    planes[start + 2] * (side ? minV : z) -
+    planes[start + 3];
+  const maxDistance = CONTACT_MARGIN + PARALLEL_TOLERANCE * (maxU - minU + (maxV - minV));
+  return distance <= maxDistance && distance >= -maxDistance;
 }
 
-/** Returns the contacts that may continue `face` without a crease. Most faces have none, and so have no seams. */
+/**
+ * Returns the contacts that may continue `face` without a crease: those with a face in its plane that makes a
+ * surface which looks the same way. Most faces have none, and so have no seams.
+ */
 export function listFlushContacts(host: Body, face: Face, contacts: LocalContact[]): LocalContact[] {
+  const { side, normalZ } = face;
   const flushContacts: LocalContact[] = [];
-  for (let index = 0; index < contacts.length; index++) {
-    if (canContinueFace(host, face, contacts[index])) flushContacts.push(contacts[index]);
+  for (let contactIndex = 0; contactIndex < contacts.length; contactIndex++) {
+    const { body, planes } = contacts[contactIndex];
+    const isSameOperation = body.isCut === host.isCut;
+    for (let index = 0; index < planes.length; index += 4) {
+      const cosine = side
+        ? planes[index] * side.directionY - planes[index + 1] * side.directionX
+        : planes[index + 2] * normalZ;
+      if ((isSameOperation ? cosine : -cosine) < MIN_PARALLEL_COSINE) continue;
+      if (!isNearFace(face, planes, index)) continue;
+      flushContacts.push(contacts[contactIndex]);
+      break;
+    }
   }
   return flushContacts;
 }
 
+function projectPlanes({ side, z: height, normalZ }: Face, planes: PlaneList): Neighbor['planes'] {
+  const projected = planes.slice();
+  for (let index = 0; index < planes.length; index += 4) {
+    const x = planes[index];
+    const y = planes[index + 1];
+    const z = planes[index + 2];
+    projected[index] = side ? x * side.directionX + y * side.directionY : x;
+    projected[index + 1] = side ? z : y;
+    projected[index + 2] = (side ? x * side.x + y * side.y : z * height) - planes[index + 3];
+    projected[index + 3] = side ? x * side.directionY - y * side.directionX : z * normalZ;
+  }
+  return projected;
+}
+
 function findSpan(
-  face: Face,
-  outline: SegmentList,
+  segments: SegmentList,
   start: number,
-  { body, planes }: LocalContact,
+  { body, planes }: Neighbor,
+  tolerance: number,
 ): Span | null {
-  const { side } = face;
-  const u = outline[start];
-  const v = outline[start + 1];
-  const deltaU = outline[start + 2] - u;
-  const deltaV = outline[start + 3] - v;
+  const u = segments[start];
+  const v = segments[start + 1];
+  const deltaU = segments[start + 2] - u;
+  const deltaV = segments[start + 3] - v;
   let from = 0;
   let to = 1;
   let isAbove = true;
   let isBelow = true;
   for (let index = 0; index < planes.length; index += 4) {
-    const x = planes[index];
-    const y = planes[index + 1];
-    const z = planes[index + 2];
-    const a = side ? x * side.directionX + y * side.directionY : x;
-    const b = side ? z : y;
-    const startDistance = a * u + b * v + (side ? x * side.x + y * side.y : z * face.z) - planes[index + 3];
+    const a = planes[index];
+    const b = planes[index + 1];
+    const startDistance = a * u + b * v + planes[index + 2];
     const change = a * deltaU + b * deltaV;
     const minDistance = change < 0 ? startDistance + change : startDistance;
     const maxDistance = change < 0 ? startDistance : startDistance + change;
-    if (minDistance < -CONTACT_TOLERANCE) {
-      if (maxDistance <= CONTACT_TOLERANCE) continue;
+    if (minDistance < -tolerance) {
+      if (maxDistance <= tolerance) continue;
       if (change > 0) to = Math.min(to, -startDistance / change);
       else from = Math.max(from, -startDistance / change);
-    } else if (maxDistance > CONTACT_TOLERANCE) {
+    } else if (maxDistance > tolerance) {
       return null;
-    } else if (a * a + b * b < PARALLEL_TOLERANCE * PARALLEL_TOLERANCE) {
-      // The plane is flush with the face, so the piece lies on one side of the face only.
-      const alignment = side ? x * side.directionY - y * side.directionX : z * face.normalZ;
-      if (alignment > 0) isAbove = false;
-      else isBelow = false;
+    } else if (planes[index + 3] >= MIN_PARALLEL_COSINE) {
+      isAbove = false;
+    } else if (planes[index + 3] <= -MIN_PARALLEL_COSINE) {
+      isBelow = false;
     } else if (a * deltaV - b * deltaU > 0) {
-      // The plane contains the segment, and the piece lies on the inner side of the outline.
+      // The plane crosses the face along the segment, and the piece lies on the inner side of the outline.
       return null;
     }
   }
   return from < to ? { body, from, to, isAbove, isBelow } : null;
 }
 
-function isSolidAt(spans: Span[], fraction: number, side: 'isAbove' | 'isBelow'): boolean {
+function collectSpans(
+  segments: SegmentList,
+  start: number,
+  neighbors: Neighbor[],
+  tolerance: number,
+  spans: Span[],
+): Span[] {
+  const startU = segments[start];
+  const startV = segments[start + 1];
+  const endU = segments[start + 2];
+  const endV = segments[start + 3];
+  const minU = (startU < endU ? startU : endU) - tolerance;
+  const maxU = (startU < endU ? endU : startU) + tolerance;
+  const minV = (startV < endV ? startV : endV) - tolerance;
+  const maxV = (startV < endV ? endV : startV) + tolerance;
+  for (let index = 0; index < neighbors.length; index++) {
+    const { rectangle } = neighbors[index];
+    if (rectangle.minV > maxV || rectangle.maxV < minV || rectangle.minU > maxU || rectangle.maxU < minU)
+      continue;
+    const span = findSpan(segments, start, neighbors[index], tolerance);
+    if (span) spans.push(span);
+  }
+  return spans;
+}
+
+/** `spans` are sorted by rank, so the first that applies decides. */
+function isSolidAt(spans: Span[], fraction: number, isAbove: boolean): boolean {
   for (let index = 0; index < spans.length; index++) {
     const span = spans[index];
-    if (span[side] && span.from < fraction && fraction < span.to) return !span.body.isCut;
+    if ((isAbove ? span.isAbove : span.isBelow) && span.from < fraction && fraction < span.to)
+      return span.body.isAdd;
   }
   return false;
 }
@@ -116,14 +169,13 @@ function appendCreases(
 ): void {
   const length =
     Math.abs(outline[start + 2] - outline[start]) + Math.abs(outline[start + 3] - outline[start + 1]);
-  const minFraction = CONTACT_TOLERANCE / length;
+  const minFraction = (FLUSH_TOLERANCE * host.toleranceScale) / length;
   let creaseStart = 0;
   for (let from = 0, to; from < 1; from = to) {
     to = findNextStop(spans, from + minFraction);
     const middle = (from + to) / 2;
     const isSeam =
-      isSolidAt(spans, middle, 'isAbove') === host.isCut &&
-      isSolidAt(spans, middle, 'isBelow') !== host.isCut;
+      isSolidAt(spans, middle, true) === host.isCut && isSolidAt(spans, middle, false) === host.isAdd;
     if (!isSeam) continue;
     if (from - creaseStart > minFraction) appendSubsegment(creases, outline, start, creaseStart, from);
     creaseStart = to;
@@ -133,7 +185,7 @@ function appendCreases(
 
 /**
  * Returns `outline` without its seams: the stretches where the face of another volume continues the surface.
- * `contacts` must include the pieces of `host` itself.
+ * `contacts` must include `flushContacts` and the pieces of `host` itself.
  */
 export function removeSeams(
   host: Body,
@@ -142,30 +194,33 @@ export function removeSeams(
   flushContacts: LocalContact[],
   contacts: LocalContact[],
 ): SegmentList {
+  const tolerance = FLUSH_TOLERANCE * host.toleranceScale;
+  const flushNeighbors: Neighbor[] = [];
+  const otherNeighbors: Neighbor[] = [];
+  for (const contact of contacts) {
+    const rectangle = createRectangle();
+    if (!projectBox(face, contact.box, tolerance, rectangle)) continue;
+    const planes = projectPlanes(face, contact.planes);
+    (flushContacts.includes(contact) ? flushNeighbors : otherNeighbors).push({
+      body: contact.body,
+      rectangle,
+      planes,
+    });
+  }
+
   const creases: SegmentList = [];
-  const otherContacts = contacts.filter((contact) => !flushContacts.includes(contact));
   for (let start = 0; start < outline.length; start += 4) {
-    const spans: Span[] = [];
-    collectSpans(face, outline, start, flushContacts, spans);
-    if (spans.length === 0) {
+    const spans = collectSpans(outline, start, flushNeighbors, tolerance, []);
+    if (spans.length === 0)
       creases.push(outline[start], outline[start + 1], outline[start + 2], outline[start + 3]);
-      continue;
-    }
-    collectSpans(face, outline, start, otherContacts, spans);
-    appendCreases(creases, host, outline, start, spans.sort(compareByRank));
+    else
+      appendCreases(
+        creases,
+        host,
+        outline,
+        start,
+        sortByRank(collectSpans(outline, start, otherNeighbors, tolerance, spans)),
+      );
   }
   return creases;
-}
-
-function collectSpans(
-  face: Face,
-  outline: SegmentList,
-  start: number,
-  contacts: LocalContact[],
-  spans: Span[],
-): void {
-  for (let index = 0; index < contacts.length; index++) {
-    const span = findSpan(face, outline, start, contacts[index]);
-    if (span) spans.push(span);
-  }
 }

@@ -3,10 +3,11 @@ import { doBoxesOverlap, padBox, type Box } from '../geometry/box';
 import type { Body } from '../model/body';
 import type { BodyIndex } from '../model/body-index';
 import type { BodyChanges } from '../model/body-store';
-import { CONTACT_TOLERANCE } from '../tolerances';
+import { CONTACT_MARGIN } from '../tolerances';
 import type { SolidDisplay } from '../types';
 import { createRootCell, type Cell, type CellEnvironment } from './cell';
-import { getUncutTiles, type Tile } from './tile';
+import type { Tile } from './tile';
+import { getUncutTiles } from './uncut-tiles';
 
 /** An edit that affects at most this many volumes is evaluated in one go. */
 const MAX_UNINTERRUPTED_BODIES = 200;
@@ -24,7 +25,8 @@ export class SurfaceCache implements CellEnvironment {
   private removedBodies: Body[] = [];
   /** How many bodies were evaluated since everything was last up to date. */
   private evaluatedCount = 0;
-  private completeDisplay: SolidDisplay | null = null;
+  private hasAdvanced = false;
+  private completeDisplay: SolidDisplay = { chunks: [] };
 
   constructor(index: BodyIndex, reportFailure: (body: Body) => void) {
     this.index = index;
@@ -54,6 +56,7 @@ export class SurfaceCache implements CellEnvironment {
 
   /** Evaluates at least one cell, and more until `shouldYield` returns true. Returns the fraction done. */
   advance(shouldYield: () => boolean): number {
+    this.hasAdvanced = true;
     this.invalidateCells();
     const isSmallEdit =
       this.hasCompleteDisplay() && this.evaluatedCount + this.staleBodies.size <= MAX_UNINTERRUPTED_BODIES;
@@ -72,7 +75,7 @@ export class SurfaceCache implements CellEnvironment {
 
   /** An unfinished edit would show holes, so only a first evaluation is shown in part. */
   getReadyDisplay(): SolidDisplay {
-    return this.hasCompleteDisplay() ? this.completeDisplay! : this.chunkSet.getDisplay();
+    return this.hasCompleteDisplay() || !this.hasAdvanced ? this.completeDisplay : this.chunkSet.getDisplay();
   }
 
   /** Visits the up-to-date tiles of an add or cut that overlap `worldBox`, and evaluates no others. */
@@ -88,7 +91,7 @@ export class SurfaceCache implements CellEnvironment {
   }
 
   private hasCompleteDisplay(): boolean {
-    return this.completeDisplay !== null && this.completeDisplay.chunks.length > 0;
+    return this.completeDisplay.chunks.length > 0;
   }
 
   private invalidateCells(): void {
@@ -113,7 +116,7 @@ export class SurfaceCache implements CellEnvironment {
 
   private invalidateNeighbors(body: Body, countChange: number): void {
     if (this.rootCells.size === 0 || !(body.isAdd || body.isCut)) return;
-    for (const neighbor of this.index.findOperands(padBox(body.box, 2 * CONTACT_TOLERANCE))) {
+    for (const neighbor of this.index.findOperands(padBox(body.box, 2 * CONTACT_MARGIN))) {
       const rootCell = this.rootCells.get(neighbor);
       rootCell?.invalidateAround(body, countChange);
       if (rootCell?.isStale) this.staleBodies.add(neighbor);
