@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { createTestVolume } from '../support/buildings';
 import {
   createDoor,
+  createOption,
   createVolume,
   deleteOption,
   deleteVolume,
@@ -54,6 +55,16 @@ describe('submitting edits', () => {
     expect(ben.submitEdits(edit)).toEqual({ ok: false, reason: expect.stringMatching(reason) });
     expect(ben.document.volumes).toEqual(volumesBefore);
     expect(ben.status.pendingGestureCount).toBe(0);
+  });
+
+  test('the 51st option is refused', async () => {
+    const options = Array.from({ length: 49 }, (_, index) => createOption(SCENE_ID, `extra${index}`));
+    const { ann } = await openSimulatedScene(options);
+
+    expect(ann.submitEdits(createOption(SCENE_ID, 'last'))).toEqual({
+      ok: false,
+      reason: 'A scene can have at most 50 options.',
+    });
   });
 
   test('the queued edit of an editor who has become a viewer is refused with a notice', async () => {

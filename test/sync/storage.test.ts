@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Gesture } from '@basswood/sync/protocol';
-import { SceneStorage, type CachedScene } from '@basswood/sync/storage';
+import { removeUneditedCaches, SceneStorage, type CachedScene } from '@basswood/sync/storage';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../stand-ins/memory-storage';
 import { createTestVolume } from '../support/buildings';
@@ -9,7 +9,7 @@ import { createTestEnvironment } from '../support/sync-environment';
 function createDevice(capacity: number) {
   const storage = Object.assign(new MemoryStorage(), { capacity });
   const environment = { ...createTestEnvironment('Ann', null), storage };
-  return { storage, openStorage: (sceneId: string) => new SceneStorage(environment, sceneId) };
+  return { storage, environment, openStorage: (sceneId: string) => new SceneStorage(environment, sceneId) };
 }
 
 /** Random text does not deflate, so it is stored in about `length` characters. */
@@ -59,6 +59,28 @@ test('a gesture evicts cached scenes, but never one with queued edits', async ()
 
   expect(await openStorage('idle').readCache()).toBeNull();
   expect(await openStorage('edited').readCache()).not.toBeNull();
+});
+
+test('a scene that fits only once replaces its old copy', async () => {
+  const scene = createDevice(150_000).openStorage('scene');
+  await scene.writeCheckpoint(createCachedScene(createRandomText(100_000)), 'client', 0);
+
+  await scene.writeCheckpoint(createCachedScene(createRandomText(100_000), 2), 'client', 0);
+
+  expect((await scene.readCache()).sequence).toBe(2);
+});
+
+test('signing out removes cached scenes, but keeps unsent work and its scene', async () => {
+  const { environment, openStorage } = createDevice(5_000_000);
+  for (const sceneId of ['idle', 'edited'])
+    await openStorage(sceneId).writeCheckpoint(createCachedScene('Box'), 'client', 0);
+  await openStorage('edited').writeGesture(createGesture(1));
+
+  await removeUneditedCaches(environment);
+
+  expect(await openStorage('idle').readCache()).toBeNull();
+  expect(await openStorage('edited').readCache()).not.toBeNull();
+  expect((await openStorage('edited').readQueue('client')).gestures).toHaveLength(1);
 });
 
 test('a corrupt gesture is skipped, and its number is not reused', async () => {

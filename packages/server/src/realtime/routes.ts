@@ -14,10 +14,20 @@ import { RejectionError } from './rejection-error';
 import { createSocketHandler, type RealtimeDependencies } from './socket-route';
 
 const MAX_REQUESTS_PER_MINUTE = 600;
+/** A large body counts as many requests. */
+const BYTES_PER_EXTRA_REQUEST = 256 * 1024;
 const MAX_CONCURRENT_REQUESTS = 4;
 
 interface RealtimeEnv {
   Variables: { userId: string; sceneId: string };
+}
+
+/** A chunked body has no declared length, so it counts as the largest allowed. */
+function estimateBodyBytes({ req }: Context): number {
+  const declaredBytes = req.header('Transfer-Encoding')
+    ? Infinity
+    : Number(req.header('Content-Length') ?? 0);
+  return Math.min(declaredBytes, SYNC_LIMITS.maxRequestBytes);
 }
 
 /** Authenticates the request, and bounds the memory and time that one account's requests can take. */
@@ -31,8 +41,12 @@ function createRequestGuard({ authenticate }: RealtimeDependencies): MiddlewareH
     const sceneId = idSchema.safeParse(c.req.param('sceneId')).data;
     if (!sceneId) throw new RejectionError('malformed');
 
+    const bodyBytes = estimateBodyBytes(c);
     const request = { userId: caller.userId };
-    const { consumedPoints } = await rateLimiter.penalty(caller.userId);
+    const { consumedPoints } = await rateLimiter.penalty(
+      caller.userId,
+      1 + Math.floor(bodyBytes / BYTES_PER_EXTRA_REQUEST),
+    );
     const activeCount = [...activeRequests].filter(({ userId }) => userId === caller.userId).length;
     if (consumedPoints > rateLimiter.points || activeCount >= MAX_CONCURRENT_REQUESTS) {
       throw new RejectionError('flooding');

@@ -17,12 +17,12 @@ function ParticipantRow({ participant }: { participant: Participant }): ReactEle
   const option = useDocument((document) => document.options.get(optionId ?? ''));
   const isOtherOption = useEditorState((state) => state.optionId !== optionId && state.comparison === null);
   const isSelf = userId === session.userId;
-  const details = [option && `Looking at ${option.name}`, activeTool && TOOLS[activeTool].label];
+  const activity = activeTool ? `Using ${TOOLS[activeTool].label} in` : 'Looking at';
 
   return (
     <ListRow
       title={isSelf ? `${displayName} (you)` : displayName}
-      subtitle={details.filter(Boolean).join(' · ') || undefined}
+      subtitle={option && `${activity} ${option.name}`}
       leading={<Avatar displayName={displayName} color={color} size={36} />}
       trailing={
         option &&

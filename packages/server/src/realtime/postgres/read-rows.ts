@@ -1,9 +1,9 @@
-import type { EntityType, SceneSettings } from '@basswood/core/records';
+import type { EntityType } from '@basswood/core/records';
 import { scenes, sceneSyncStates, type Database } from '@basswood/db';
 import { applyFields, type Row } from '@basswood/sync/merge';
 import type { Entity, Fields, RecordRef, SceneRecord } from '@basswood/sync/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { RECORD_ENTITIES, RECORD_TABLES, STUDY_ENTITIES, STUDY_TABLES } from './tables';
+import { RECORD_ENTITIES, RECORD_TABLES, SETTINGS_COLUMNS, STUDY_ENTITIES, STUDY_TABLES } from './tables';
 
 function toRecord(entity: Entity, columns: Fields): SceneRecord {
   const fields = { ...columns };
@@ -39,34 +39,9 @@ async function readRecordRows(
 }
 
 async function readSettingsRow(db: Database, sceneId: string): Promise<Row> {
-  const {
-    id,
-    ownerId,
-    name,
-    units,
-    geoOrigin,
-    activeOptionId,
-    revision,
-    northAngle,
-    programTypes,
-    siteOutline,
-    sunAreas,
-  } = scenes;
   const [{ record, updatedAt, stamps }] = await db
     .select({
-      record: {
-        id,
-        ownerId,
-        name,
-        units,
-        geoOrigin,
-        activeOptionId,
-        revision,
-        northAngle,
-        programTypes,
-        siteOutline,
-        sunAreas,
-      },
+      record: SETTINGS_COLUMNS,
       updatedAt: sceneSyncStates.updatedAt,
       stamps: sceneSyncStates.stamps,
     })
@@ -76,7 +51,7 @@ async function readSettingsRow(db: Database, sceneId: string): Promise<Row> {
   return {
     entity: 'scene',
     entityId: sceneId,
-    record: record satisfies SceneSettings,
+    record,
     version: updatedAt?.getTime() ?? 0,
     isDeleted: false,
     stamps: (stamps ?? {}) as Row['stamps'],

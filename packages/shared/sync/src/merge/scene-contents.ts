@@ -28,6 +28,12 @@ function getHostId(record: SceneRecord | null): string | undefined {
   return record && 'gluedTo' in record ? record.gluedTo[0] : undefined;
 }
 
+function countPoints(record: SceneRecord | null): number {
+  if (record && 'points' in record) return record.points.length;
+  if (!record || !('profile' in record) || !record.profile) return 0;
+  return (record.holes ?? []).reduce((count, hole) => count + hole.length, record.profile.length);
+}
+
 function mapEntities<Value>(createValue: () => Value): Record<Entity, Value> {
   return Object.fromEntries(ENTITIES.map((entity) => [entity, createValue()])) as Record<Entity, Value>;
 }
@@ -35,6 +41,8 @@ function mapEntities<Value>(createValue: () => Value): Record<Entity, Value> {
 /** The live records of one scene, indexed so that validating an edit costs O(edit). */
 export class SceneContents {
   readonly sceneId: string;
+  /** The number of points in all strokes and profiles. */
+  pointCount = 0;
   private readonly records = mapEntities(() => new Map<string, SceneRecord>());
   private readonly optionIndexes = mapEntities(() => new ChildIndex());
   private readonly hostIndex = new ChildIndex();
@@ -57,6 +65,7 @@ export class SceneContents {
     else this.records[ref.entity].delete(ref.entityId);
     this.optionIndexes[ref.entity].moveChild(ref.entityId, getOptionId(previous), getOptionId(record));
     this.hostIndex.moveChild(ref.entityId, getHostId(previous), getHostId(record));
+    this.pointCount += countPoints(record) - countPoints(previous);
   }
 
   /** A null `optionId` counts the context. */

@@ -1,10 +1,16 @@
 import { LIMITS, type Volume } from '@basswood/core/records';
+import { formatNumber } from '@basswood/core/units';
 import type { RecordRef, SceneRecord } from '../protocol';
 import { describeRecord } from './notices';
 import { getOptionId, type SceneContents } from './scene-contents';
 
+/** With the volume limits, these bound the memory that one scene takes on a device and on the server. */
+const MAX_SCENE_POINTS = 1_000_000;
+const MAX_SCENE_STROKES = 50_000;
+const MAX_SCENE_REFERENCES = 1000;
+
 function findLimitError(count: number, limit: number, container: string, noun: string): string | null {
-  return count > limit ? `${container} can have at most ${limit.toLocaleString('en-GB')} ${noun}.` : null;
+  return count > limit ? `${container} can have at most ${formatNumber(limit)} ${noun}.` : null;
 }
 
 function findSceneLimitError(contents: SceneContents): string | null {
@@ -15,7 +21,10 @@ function findSceneLimitError(contents: SceneContents): string | null {
   return (
     findLimitError(optionCount, LIMITS.maxOptions, 'A scene', 'options') ??
     findLimitError(volumeCount, LIMITS.maxVolumesPerScene, 'A scene', 'volumes') ??
-    findLimitError(contextCount, LIMITS.maxContextVolumes, 'A scene', 'map buildings')
+    findLimitError(contextCount, LIMITS.maxContextVolumes, 'A scene', 'map buildings') ??
+    findLimitError(contents.getRecords('stroke').size, MAX_SCENE_STROKES, 'A scene', 'sketch lines') ??
+    findLimitError(contents.getRecords('reference').size, MAX_SCENE_REFERENCES, 'A scene', 'references') ??
+    findLimitError(contents.pointCount, MAX_SCENE_POINTS, 'A scene', 'points in its lines and outlines')
   );
 }
 

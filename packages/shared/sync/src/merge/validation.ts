@@ -64,8 +64,8 @@ const EARLIEST_TIMESTAMP = '1900';
 const INVALID_CHANGE = 'That change is not valid.';
 const LOCKED_CONTEXT = 'Map buildings are locked.';
 
-export function findRoleError(role: WriterRole | null): string | null {
-  return role === 'viewer' || role === null ? 'Viewers cannot edit this scene.' : null;
+export function findRoleError(role: WriterRole): string | null {
+  return role === 'viewer' ? 'Viewers cannot edit this scene.' : null;
 }
 
 function isWritablePath(entity: Entity, path: string, value: unknown, role: WriterRole): boolean {

@@ -1,4 +1,4 @@
-import { getValueKey } from './stored-text';
+import { getValueKey, removeKeys } from './stored-text';
 import type { KeyValueStorage, StorageEnvironment } from './types';
 
 const ROOT_PREFIX = 'basswood.sync';
@@ -32,4 +32,18 @@ export async function listEntries(storage: KeyValueStorage, prefix = ROOT_PREFIX
     const [, scenePrefix, sceneId, clientId, n] = match;
     return { storageKey, scenePrefix, sceneId, gesture: clientId ? { clientId, n: Number(n) } : null };
   });
+}
+
+export async function removeEntries(
+  storage: KeyValueStorage,
+  prefix: string,
+  isTarget: (entry: StorageEntry) => boolean,
+): Promise<void> {
+  const entries = (await listEntries(storage, prefix)).filter(isTarget);
+  // Ascending, so that an interrupted removal leaves the highest `n`, which must never be reused.
+  entries.sort((a, b) => (a.gesture?.n ?? 0) - (b.gesture?.n ?? 0));
+  await removeKeys(
+    storage,
+    entries.map(({ storageKey }) => storageKey),
+  );
 }

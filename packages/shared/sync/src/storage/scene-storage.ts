@@ -1,7 +1,7 @@
 import { serializeGesture, stringifyAscii, type Gesture, type Snapshot } from '../protocol';
 import { CACHE_BUDGET, evictCaches } from './eviction';
-import { getAccountPrefix, getCacheKey, getQueuePrefix, listEntries, type StorageEntry } from './keys';
-import { getValueKey, readHeader, readValue, removeKeys, removeStaleChunks, writeText } from './stored-text';
+import { getAccountPrefix, getCacheKey, getQueuePrefix, listEntries, removeEntries } from './keys';
+import { readHeader, readValue, removeStaleChunks, writeText } from './stored-text';
 import type { ReleaseLock, StorageEnvironment } from './types';
 
 export interface CachedScene extends Omit<Snapshot, 'serverTime'> {
@@ -52,16 +52,12 @@ export class SceneStorage {
     );
   }
 
-  async removeGestures(clientId: string, throughN: number): Promise<void> {
-    const entries = await listEntries(this.environment.storage, getQueuePrefix(this.prefix, clientId));
-    const getN = ({ gesture }: StorageEntry): number => gesture?.n ?? 0;
-    // Ascending, so that an interrupted removal leaves the highest `n`, which must never be reused.
-    const removedEntries = entries
-      .filter((entry) => getN(entry) <= throughN)
-      .sort((a, b) => getN(a) - getN(b));
-    await removeKeys(
+  removeGestures(clientId: string, throughN: number): Promise<void> {
+    const queuePrefix = getQueuePrefix(this.prefix, clientId);
+    return removeEntries(
       this.environment.storage,
-      removedEntries.map(({ storageKey }) => storageKey),
+      queuePrefix,
+      ({ gesture }) => (gesture?.n ?? 0) <= throughN,
     );
   }
 
@@ -74,17 +70,25 @@ export class SceneStorage {
    * always shows all of its user's work.
    */
   async writeCheckpoint(scene: CachedScene, clientId: string, throughN: number): Promise<void> {
-    // A scene that does not fit loses its stale copy, and then opens online only.
-    await this.writeCache(scene).catch(() =>
-      removeEntries(this.environment, this.prefix, ({ gesture }) => !gesture),
-    );
-    await this.removeGestures(clientId, throughN);
+    const tryWriteCache = (): Promise<boolean> =>
+      this.writeCache(scene).then(
+        () => true,
+        () => false,
+      );
+    if (await tryWriteCache()) return this.removeGestures(clientId, throughN);
+
+    // The old and new copies do not fit together. Unsent gestures need the old one, or else it makes room.
+    const entries = await listEntries(this.environment.storage, this.prefix);
+    if (entries.some(({ gesture }) => gesture && (gesture.clientId !== clientId || gesture.n > throughN)))
+      return;
+    await this.removeScene(clientId);
+    await tryWriteCache();
   }
 
   /** Removes the cached scene and one queue. Any other queue is dropped by whoever tells its author. */
   removeScene(clientId: string): Promise<void> {
     return removeEntries(
-      this.environment,
+      this.environment.storage,
       this.prefix,
       ({ gesture }) => !gesture || gesture.clientId === clientId,
     );
@@ -108,35 +112,4 @@ export class SceneStorage {
       await writeText(this.environment, key, text, tag);
     }
   }
-}
-
-async function removeEntries(
-  { storage }: StorageEnvironment,
-  prefix: string,
-  isTarget: (entry: StorageEntry) => boolean,
-): Promise<void> {
-  const entries = await listEntries(storage, prefix);
-  await removeKeys(
-    storage,
-    entries.filter(isTarget).map(({ storageKey }) => storageKey),
-  );
-}
-
-async function listGestureEntries(environment: StorageEnvironment): Promise<StorageEntry[]> {
-  const entries = await listEntries(environment.storage, getAccountPrefix(environment));
-  return entries.filter(({ gesture }) => gesture);
-}
-
-export async function listQueuedSceneIds(environment: StorageEnvironment): Promise<string[]> {
-  return [...new Set((await listGestureEntries(environment)).map(({ sceneId }) => sceneId))];
-}
-
-export async function countQueuedGestures(environment: StorageEnvironment): Promise<number> {
-  return new Set((await listGestureEntries(environment)).map(({ storageKey }) => getValueKey(storageKey)))
-    .size;
-}
-
-/** Removes the account's cached scenes and queues. */
-export function removeAccountData(environment: StorageEnvironment): Promise<void> {
-  return removeEntries(environment, getAccountPrefix(environment), () => true);
 }
