@@ -34,3 +34,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+// On Android, datetimepicker requires its native modules to exist when it is imported.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  require('react-native').NativeModules[name] = {};
+}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '~/components/ConfirmDialog';
 import { api } from '~/lib/api';
-import { countUnsentGestures } from '~/lib/sync/unsent-gestures';
+import { countUnsentGestures, removeCachedScenes } from '~/lib/sync/unsent-gestures';
 import { useAccount } from '~/store/auth-store';
 import { useLocalSignOut } from './use-local-sign-out';
 
@@ -25,6 +25,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     // Signing out must work offline. The token is then discarded without being revoked.
     await api.auth.signOut.mutate().catch(() => {});
     await signOutLocally();
+    await removeCachedScenes(userId);
   }
 
   if (isPending) return null;
