@@ -40,9 +40,7 @@ export function CompareModeSwitch(): ReactElement {
           />
         ))}
       </RaisedFrame>
-      {isStacked && (
-        <IconButton icon="close" label="Close compare" onPress={() => closeComparison(session)} />
-      )}
+      {!isWide && <IconButton icon="close" label="Close compare" onPress={() => closeComparison(session)} />}
     </View>
   );
 }

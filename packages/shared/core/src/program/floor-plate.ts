@@ -1,13 +1,6 @@
 import { createPlanRectangle, partitionPolygons, sumPolygonAreas, type PlanMask } from '../convex';
 import { clipPolygon, type PlacedVolume, type Polygon } from '../kernel';
-import {
-  isUpright,
-  listSectionMasks,
-  partitionByCover,
-  partitionByRoof,
-  SURFACE_DEPTH,
-  type CutVolume,
-} from './cut-volume';
+import { isUpright, listSectionMasks, partitionByCover, SURFACE_DEPTH, type CutVolume } from './cut-volume';
 import type { FloorLevels } from './floors';
 import { getUncutFootprint } from './ranking';
 import type { FloorPlate } from './types';

@@ -16,7 +16,7 @@ export interface AreaBreakdown {
 
 export interface FloorPlate extends AreaBreakdown, FloorLevels {
   /** Disjoint, convex and counter-clockwise, at z = 0. */
-  polygons: readonly Polygon[];
+  polygons: Polygon[];
   /** An edit above this height that does not reach the top of the volume leaves the plate as it is. */
   dependencyTop: number;
 }
