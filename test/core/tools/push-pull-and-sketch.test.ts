@@ -136,6 +136,27 @@ describe('Sketch', () => {
     expect([isClosedStroke(stroke), stroke.points[2]]).toEqual([true, [5, 0, 13]]);
   });
 
+  it('closes a freehand loop that is hardly larger than a fingertip', async () => {
+    const editor = await openEditor();
+    editor.pickRadius = 1;
+    editor.view = VIEWS.plan;
+    sketchFreehand(editor, [
+      [0, 0, 0],
+      [2, 0, 0],
+      [2, 2, 0],
+      [0, 2, 0],
+      [0, 0.4, 0],
+    ]);
+    expect([...editor.document.strokes.values()].map(isClosedStroke)).toEqual([true]);
+  });
+
+  it('keeps an unfinished straight line when another tool is picked', async () => {
+    const editor = await openEditor();
+    sketchStraight(editor, [0, 0, 0], [4, 0, 0]);
+    editor.tools.setTool('move');
+    expect(editor.document.strokes.size).toBe(1);
+  });
+
   it('erases the lines that a quick rub crosses', async () => {
     const editor = await openEditor();
     sketchStraight(editor, [0, 0, 0], [4, 0, 0], [4, 0, 0]);

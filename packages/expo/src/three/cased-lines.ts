@@ -12,13 +12,16 @@ export interface CasedLines {
 
 /** Creates lines with an ink outline, which read on any color. They take `renderOrder` and the next order. */
 export function createCasedLines({ renderOrder = 2, ...options }: WideLineOptions): CasedLines {
+  // One offset for both, or a half-hidden line would show only its casing.
+  const depthOffset = options.width + CASING_WIDTH;
   const casing = createWideLines({
     ...options,
+    depthOffset,
     color: COLORS.ink,
     width: options.width + CASING_WIDTH,
     renderOrder,
   });
-  const core = createWideLines({ ...options, renderOrder: renderOrder + 1 });
+  const core = createWideLines({ ...options, depthOffset, renderOrder: renderOrder + 1 });
   return {
     object: new Group().add(casing.object, core.object),
     setSegments(coordinates) {

@@ -64,7 +64,7 @@ export function GeometrySection({
   const { volume, world } = placed;
   const origin = getOrigin(world);
   const sizeFields = listResizableAxes(volume).map((axis) => ({
-    label: getSizeLabel(volume, axis),
+    label: getSizeLabel(placed, axis),
     value: volume.dims[axis],
     onCommit: (size: number) => commands.setSize(volume.id, axis, size),
   }));

@@ -40,6 +40,8 @@ export function getSwatchColor(volume: Volume, programTypes: readonly ProgramTyp
 
 /** Returns a text such as "4.0 × 0.2 × 2.8 m". */
 export function describeSize(volume: Volume, units: Units): string {
-  const sides = listResizableAxes(volume).map((axis) => formatLengthValue(volume.dims[axis], units));
+  const sides = listResizableAxes(volume).map((axis) =>
+    formatLengthValue(volume.dims[axis], units).replace(/ /g, '\u00A0'),
+  );
   return sides.join(' × ') + (units === 'm' ? ' m' : '');
 }

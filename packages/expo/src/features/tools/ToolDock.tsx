@@ -19,7 +19,7 @@ import { ToolActions } from './dock/ToolActions';
 import { ToolButtons } from './dock/ToolButtons';
 import { ToolOptions } from './dock/ToolOptions';
 import { useHint } from './dock/use-hint';
-import { useToolFeedback } from './hooks';
+import { useToolFeedback, useToolSettings } from './hooks';
 import { TOOLS } from './tool-catalog';
 
 /** In layout points, each with a gap beside it. */
@@ -82,7 +82,6 @@ function WideDock(): ReactElement {
         <ToolButtons />
         <View className="mx-1.5 h-10 w-px bg-hairline" />
         <ComponentsButton />
-        <PrecisionMenu />
       </RaisedFrame>
     </View>
   );
@@ -105,13 +104,14 @@ function PhoneHint(): ReactElement {
 
 /** One row of a fixed height, so that nothing moves under the finger when a gesture starts. */
 function PhoneActionRow(): ReactElement {
-  const hasTool = useEditorState((state) => state.tool !== null);
+  const [{ isSnapEnabled }] = useToolSettings();
   const isBusy = useToolFeedback((feedback) => feedback.isBusy);
   return (
     <View pointerEvents="box-none" className="h-touch flex-row justify-end gap-2 pr-0.5">
       {!isBusy && <SelectionBar />}
       <ToolActions />
-      {hasTool ? <SnapSwitch /> : <PrecisionMenu />}
+      {(isBusy || !isSnapEnabled) && <SnapSwitch />}
+      {!isBusy && <PrecisionMenu />}
       {!isBusy && <ComponentsButton />}
     </View>
   );

@@ -43,15 +43,22 @@ function getShapeFields(volume: Volume): ShapeFields {
   };
 }
 
-function listShapeNumbers({ transform, dims, profile, holes, nesting }: Volume): number[] {
-  return transform.concat(dims.x, dims.y, dims.z, nesting ?? 0, profile?.flat() ?? [], holes?.flat(2) ?? []);
+function areNumbersClose(a: readonly number[], b: readonly number[]): boolean {
+  return a.length === b.length && a.every((value, index) => Math.abs(value - b[index]) < 1e-9);
+}
+
+function listSizeNumbers({ dims, profile, holes }: Volume): number[] {
+  return profile ? [dims.z].concat(profile.flat(), holes?.flat(2) ?? []) : [dims.x, dims.y, dims.z];
 }
 
 export function haveSameShape(a: Volume, b: Volume): boolean {
-  if (a.gluedTo.join() !== b.gluedTo.join() || (a.glueFace ?? null) !== (b.glueFace ?? null)) return false;
-  const [first, second] = [listShapeNumbers(a), listShapeNumbers(b)];
   return (
-    first.length === second.length && first.every((value, index) => Math.abs(value - second[index]) < 1e-9)
+    a.csgOp === b.csgOp &&
+    a.gluedTo[0] === b.gluedTo[0] &&
+    (a.glueFace ?? null) === (b.glueFace ?? null) &&
+    (a.nesting ?? 0) === (b.nesting ?? 0) &&
+    areNumbersClose(a.transform, b.transform) &&
+    areNumbersClose(listSizeNumbers(a), listSizeNumbers(b))
   );
 }
 
@@ -70,12 +77,9 @@ export function createPatch(
       hostWorld && volume.glueFace ? multiplyTransforms(invertTransform(hostWorld), world) : world;
     const glue = hostWorld ? {} : { gluedTo: [], glueFace: null };
     const current = solid.getPlacedVolume(volume.id)?.volume;
-    const record = {
-      ...(current ?? volume),
-      csgOp: volume.csgOp,
-      ...getShapeFields({ ...volume, ...glue, transform }),
-    };
-    return current?.csgOp === record.csgOp && haveSameShape(current, record) ? [] : [record];
+    const changed = { ...volume, ...glue, transform };
+    if (current && haveSameShape(current, changed)) return [];
+    return [{ ...(current ?? volume), csgOp: volume.csgOp, ...getShapeFields(changed) }];
   });
   return { put, remove: remove.filter((id) => solid.getPlacedVolume(id) || solid.failures.has(id)) };
 }

@@ -45,9 +45,17 @@ export function placeRing(world: Transform, ring: Ring, height: number): Vec3[] 
   return ring.map(([x, y]) => transformPoint(world, [x, y, height]));
 }
 
-export function listCorners({ volume, world }: Placement): Vec3[] {
-  const [outerRing] = listRings(volume);
-  return [...placeRing(world, outerRing, 0), ...placeRing(world, outerRing, volume.dims.z)];
+const cornersByPlacement = new WeakMap<Placement, readonly Vec3[]>();
+
+export function listCorners(placement: Placement): readonly Vec3[] {
+  let corners = cornersByPlacement.get(placement);
+  if (!corners) {
+    const { volume, world } = placement;
+    const [outerRing] = listRings(volume);
+    corners = placeRing(world, outerRing, 0).concat(placeRing(world, outerRing, volume.dims.z));
+    cornersByPlacement.set(placement, corners);
+  }
+  return corners;
 }
 
 export function listEdges({ volume, world }: Placement): Segment[] {

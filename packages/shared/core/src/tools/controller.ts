@@ -67,7 +67,8 @@ function createToolInput(machine: StateMachine): ToolInput & { releaseCapture():
       const { origin, direction } = press.pointer.ray;
       press.hasDragged ||=
         measurePickOffset(pointer, offsetPoint(origin, direction, DRAG_MEASURING_DISTANCE)) > DRAG_THRESHOLD;
-      if (press.hasDragged) transition((state) => state.onDrag?.(applySettings(pointer)));
+      if (!press.hasDragged || machine.getState().isSameAt?.(applySettings(pointer))) return;
+      transition((state) => state.onDrag?.(applySettings(pointer)));
     } else if (!isPointerDown && machine.getState().onHover) {
       transition((state) => state.onHover?.(applySettings(pointer)));
     }
@@ -88,7 +89,10 @@ function createToolInput(machine: StateMachine): ToolInput & { releaseCapture():
     releaseCapture,
     setTool(toolId) {
       releaseCapture();
-      transition(() => context.switchTool(toolId));
+      transition((state) => {
+        state.onLeave?.();
+        return context.switchTool(toolId);
+      });
     },
     handlePointerDown,
     handlePointerMove,
@@ -153,7 +157,11 @@ export function createToolController(host: ToolHost): ToolController {
     getSettings: context.getSettings,
     changeSettings(changes) {
       context.changeSettings(changes);
-      transition((state) => (state.isIdle || changes.sketchMode ? context.reset() : state));
+      transition((state) => {
+        if (!state.isIdle && !changes.sketchMode) return state;
+        state.onLeave?.();
+        return context.reset();
+      });
     },
     getFeedback: () => (feedback ??= buildFeedback(machine)),
     enterValue,

@@ -1,5 +1,5 @@
 import { resizeVolume } from '../editing';
-import { clampValue, transformPoint, type Bounds, type Transform, type Vec3 } from '../math';
+import { clampValue, getAxis, transformPoint, type Bounds, type Transform, type Vec3 } from '../math';
 import {
   getDimensionRange,
   hasOpening,
@@ -10,7 +10,14 @@ import {
   type Units,
   type Volume,
 } from '../records';
-import { AXIS_NAMES, getLocalBounds, type AxisName, type Placement, type Segment } from '../shapes';
+import {
+  AXIS_NAMES,
+  getLocalBounds,
+  isHorizontal,
+  type AxisName,
+  type Placement,
+  type Segment,
+} from '../shapes';
 import { formatLength, formatNumber, readLength, readNumber } from '../units';
 import type { Dimension } from './feedback';
 import type { DimensionInput, ToolContext } from './state';
@@ -85,7 +92,10 @@ export function listParallelEdges(frame: Transform, { min, max }: Bounds, axisIn
   );
 }
 
-export function getSizeLabel({ kind, componentType }: Volume, axis: AxisName): string {
+export function getSizeLabel({ volume, world }: Placement, axis: AxisName): string {
+  const { kind, componentType } = volume;
+  // A loop that was pulled out of a wall is swept sideways.
+  if (isHorizontal(getAxis(world, 2))) return { x: 'Width', y: 'Height', z: 'Depth' }[axis];
   if (kind === 'wall') return { x: 'Length', y: 'Thickness', z: 'Height' }[axis];
   if (componentType === 'stair') return { x: 'Width', y: 'Length', z: 'Rise' }[axis];
   return { x: 'Width', y: 'Depth', z: kind === 'slab' ? 'Thickness' : 'Height' }[axis];
@@ -106,7 +116,7 @@ export function listSizeDimensions(context: ToolContext, { volume, world }: Plac
     };
     return {
       id: axis,
-      label: getSizeLabel(volume, axis),
+      label: getSizeLabel({ volume, world }, axis),
       kind: 'length',
       value: volume.dims[axis],
       range: getDimensionRange(volume, axis),

@@ -11,7 +11,10 @@ export interface Dimension {
   value: number;
   /** `value` in the scene's units. */
   text: string;
-  /** Equivalent edges that show this dimension; a view labels whichever it sees best. */
+  /**
+   * Equivalent edges that show this dimension; a view labels whichever it sees best. With none, the label belongs
+   * beside the actions, because in the model it would cover the next point to tap.
+   */
   segments: Segment[];
   isEditable: boolean;
 }

@@ -1,7 +1,7 @@
 import { createEdits, createPatch, findPatchError, haveSameShape, type VolumePatch } from '../editing';
 import { listOptionStrokes, type ToolId, type Volume } from '../records';
 import type { SnapScene } from '../snapping';
-import { DEFAULT_TOOL_SETTINGS } from './settings';
+import { createDefaultSettings } from './settings';
 import type { Draft, ToolContext, ToolState } from './state';
 import { createIdleState } from './toolbox';
 import type { ToolHost } from './types';
@@ -39,7 +39,7 @@ function createSnapScene(host: ToolHost): SnapScene {
 
 export function createStateMachine(host: ToolHost, onChange: () => void): StateMachine {
   let toolId: ToolId | null = null;
-  let settings = DEFAULT_TOOL_SETTINGS;
+  let settings = createDefaultSettings(host.getDocument().scene.units);
   let preview: VolumePatch | null = null;
   let lastCommit: Commit | null = null;
   let isTransitioning = false;

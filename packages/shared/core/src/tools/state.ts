@@ -52,7 +52,11 @@ export interface ToolState extends Partial<StateFeedback> {
   /** Returns null to leave the pointer to the camera. */
   onPress?(pointer: ToolPointer): ToolState | null;
   onDrag?(pointer: ToolPointer): ToolState;
+  /** True when a drag to `pointer` would snap to the same result. It sees the preview, and saves rebuilding it. */
+  isSameAt?(pointer: ToolPointer): boolean;
   onRelease?(): ToolState;
+  /** Called before another tool is picked, to keep what has been drawn. */
+  onLeave?(): void;
   /** Called after an undo or a colleague's edit. Returns null to stay in this state. */
   onDocumentChange?(): ToolState | null;
 }

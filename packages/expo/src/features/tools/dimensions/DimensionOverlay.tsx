@@ -20,7 +20,7 @@ import { ValueEntryCard } from './ValueEntryCard';
 const SLOT_WIDTH = 240;
 const ENTRY_SIZE = { width: 240, height: 130 };
 const RAIL_WIDTH = 56;
-const DOCK_HEIGHT = 190;
+const DOCK_HEIGHT = 210;
 /** On a phone the name must clear the finger. */
 const SNAP_LABEL_RISE = { wide: 28, phone: 56 };
 
@@ -110,13 +110,7 @@ function Labels({ view }: { view: ViewProjection }): ReactElement {
         return (
           box && (
             <Centered key={id} point={box}>
-              <DimensionPill
-                id={id}
-                label={label}
-                text={text}
-                isEditable={isEditable && canEdit}
-                isActive={index === entryIndex}
-              />
+              <DimensionPill id={id} label={label} text={text} isEditable={isEditable && canEdit} />
             </Centered>
           )
         );

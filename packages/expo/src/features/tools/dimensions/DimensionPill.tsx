@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Text } from '~/components/Text';
 import { useSession } from '~/features/editor/session/hooks';
 import { getValueEntryStore } from './value-entry-store';
@@ -10,7 +11,6 @@ interface DimensionPillProps {
   label: string;
   text: string;
   isEditable: boolean;
-  isActive: boolean;
 }
 
 export const DimensionPill = memo(function DimensionPill({
@@ -18,9 +18,9 @@ export const DimensionPill = memo(function DimensionPill({
   label,
   text,
   isEditable,
-  isActive,
 }: DimensionPillProps): ReactElement {
   const entryStore = getValueEntryStore(useSession());
+  const isActive = useStore(entryStore, (entry) => entry?.dimensionId === id);
   const pill = (
     <View className={clsx('rounded-full px-2.5 py-1', isActive ? 'bg-amber' : 'bg-ink')}>
       <Text variant="label" weight="heavy" tone={isActive ? 'ink' : 'inverse'} numberOfLines={1}>

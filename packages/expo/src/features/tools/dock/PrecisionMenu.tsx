@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { IconButton } from '~/components/IconButton';
 import { Menu, type MenuItem } from '~/components/Menu';
 import { useEditorState, useSession } from '~/features/editor/session/hooks';
-import { useToolController } from '../hooks';
+import { useToolController, useToolSettings } from '../hooks';
 import { TOOLS } from '../tool-catalog';
 
-/** The tape measure and the grid's alignment. Neither changes the scene, so viewers have them too. */
+/** The tape measure, the grid and snapping. None changes the scene, so viewers have them too. */
 export function PrecisionMenu(): ReactElement {
   const { store } = useSession();
-  const { setTool, changeSettings } = useToolController();
+  const { setTool } = useToolController();
+  const [{ isSnapEnabled }, changeSettings] = useToolSettings();
 
   const isMeasuring = useEditorState((state) => state.tool === 'measure');
   const isGridAligned = useEditorState(
@@ -29,6 +30,12 @@ export function PrecisionMenu(): ReactElement {
       icon: 'grid',
       isDisabled: !isGridAligned,
       onSelect: () => store.setState({ gridOrigin: [0, 0, 0], gridAngle: 0 }),
+    },
+    {
+      label: isSnapEnabled ? 'Turn snapping off' : 'Turn snapping on',
+      icon: 'magnet',
+      hasDividerAbove: true,
+      onSelect: () => changeSettings({ isSnapEnabled: !isSnapEnabled }),
     },
   ];
 

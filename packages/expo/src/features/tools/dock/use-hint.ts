@@ -1,3 +1,4 @@
+import { listOptionVolumes } from '@basswood/core/records';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useCanEdit, useDocument, useEditorState, useSession } from '~/features/editor/session/hooks';
@@ -13,7 +14,8 @@ export function useHint(): string {
   const toolHint = useToolFeedback(({ hint }) => hint);
   const hasTool = useEditorState((state) => state.tool !== null);
   const isWalking = useEditorState((state) => state.isWalking);
-  const isEmpty = useDocument(({ volumes, strokes }) => volumes.size + strokes.size === 0);
+  const optionId = useEditorState((state) => state.optionId);
+  const isEmpty = useDocument((document) => listOptionVolumes(document, optionId).length === 0);
   const canEdit = useCanEdit();
 
   function chooseHint(): string {

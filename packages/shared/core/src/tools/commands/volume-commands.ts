@@ -64,11 +64,11 @@ export function createVolumeCommands({ context, transition }: StateMachine): Vol
 
   return {
     setSize: (volumeId, axis, size) =>
-      editVolume('Resize', volumeId, (solid, { volume }) => {
+      editVolume('Resize', volumeId, (solid, placed) => {
         const limits = {
-          label: getSizeLabel(volume, axis),
+          label: getSizeLabel(placed, axis),
           kind: 'length',
-          range: getDimensionRange(volume, axis),
+          range: getDimensionRange(placed.volume, axis),
         } as const;
         const checked = checkRange(limits, size, host.getDocument().scene.units);
         return checked.ok ? { update: resizeVolume(solid, volumeId, axis, size) } : checked.reason;

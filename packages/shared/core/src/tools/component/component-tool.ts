@@ -2,9 +2,10 @@ import { getDefaultDimensions } from '../../components';
 import { moveGroups } from '../../editing';
 import { getGlueContact } from '../../glue';
 import { createTransform } from '../../math';
-import { getVolumeLabel, hasOpening } from '../../records';
+import { getVolumeLabel, hasOpening, type ComponentType, type Dimensions, type Units } from '../../records';
 import { createTurn, getCenter, type Placement } from '../../shapes';
-import type { Snap } from '../../snapping';
+import { roundToStep, type Snap } from '../../snapping';
+import { METRES_PER_UNIT } from '../../units';
 import { getLitFace } from '../gestures/start-point';
 import { createPlacement } from '../new-volume';
 import type { ActionInput, Draft, ToolContext, ToolState } from '../state';
@@ -12,6 +13,16 @@ import type { ToolPointer } from '../types';
 import { listVolumeDimensions } from './opening-dimensions';
 import { findOpeningSite, placeOpening } from './opening-placement';
 import { placeStanding } from './standing-placement';
+
+const IMPERIAL_SIZE_STEP = 2 * METRES_PER_UNIT.in;
+
+/** In a scene in feet, a door starts 3′ 0″ wide and not 2′ 11 3/8″. */
+function getStartDimensions(componentType: ComponentType, units: Units): Dimensions {
+  const dims = getDefaultDimensions(componentType);
+  if (units === 'm') return dims;
+  const [x, y, z] = [dims.x, dims.y, dims.z].map((size) => roundToStep(size, IMPERIAL_SIZE_STEP));
+  return { x, y, z };
+}
 
 function locateComponent(
   context: ToolContext,
@@ -60,7 +71,7 @@ export function createComponentTool(context: ToolContext): ToolState {
     id: host.createId(),
     kind: 'component',
     componentType,
-    dims: getDefaultDimensions(componentType),
+    dims: getStartDimensions(componentType, host.getDocument().scene.units),
   } as const;
   const template = createPlacement(host, createTransform([0, 0, 0]), fields);
   const noun = getVolumeLabel(template.volume).toLowerCase();

@@ -72,6 +72,13 @@ function createDraggingState(context: ToolContext, gesture: DistanceGesture, pro
   return {
     ...describeProgress(gesture, progress),
     onDrag: (pointer) => createDraggingState(context, gesture, advance(context, gesture, progress, pointer)),
+    isSameAt: (pointer) =>
+      gesture.excludeIds !== undefined &&
+      progress.snap !== null &&
+      Math.abs(
+        snapDistance(context.getScene(), pointer, gesture, progress.measure(pointer)).distance -
+          progress.distance,
+      ) < ZERO_DISTANCE,
     onRelease: () => finish(context, gesture, progress),
   };
 }
@@ -110,6 +117,7 @@ function pressAgain(
   const measure = createDragMeasure({ origin: isNear ? pressPoint : origin, direction }, press);
   const state: ToolState = {
     ...pressed,
+    isSameAt: undefined,
     onDrag: (pointer) =>
       progress.snap && Math.abs(measure(pointer)) < MIN_SECOND_DRAG * radius
         ? state

@@ -67,12 +67,13 @@ export function drawPolyline(
   const described = gesture.describe(polyline, shownPoints);
   const done: ActionInput = { id: 'done', label: 'Done', onRun: () => gesture.onComplete(polyline, false) };
   const [start, end] = shownPoints.slice(-2);
+  const lengths = end
+    ? [createLengthDimension(start, end, (point) => appendPoint(shownPoints.slice(0, -1), point))]
+    : [];
   return {
     ...described,
     snap: snap ?? createSnap('none', lastPoint),
-    dimensions: end
-      ? [createLengthDimension(start, end, (point) => appendPoint(shownPoints.slice(0, -1), point))]
-      : [],
+    dimensions: nextPoint ? lengths : lengths.map((length) => ({ ...length, segments: [] })),
     actions: [...(described.actions ?? []), ...(canFinish ? [done] : [])],
     listHandles: () => points.map((point, index) => ({ id: `point${index}`, kind: 'corner', point })),
     onHover: follow,

@@ -18,7 +18,14 @@ import {
   type Placement,
   type WorkPlane,
 } from '../../shapes';
-import { createGridPlane, refineGrid, snapOffset, type Snap, type SnapScene } from '../../snapping';
+import {
+  createGridPlane,
+  refineGrid,
+  snapOffset,
+  type Snap,
+  type SnappedOffset,
+  type SnapScene,
+} from '../../snapping';
 import type { ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
 import { findLanding, type Landing } from './landing';
@@ -101,20 +108,32 @@ export function dragAlongFaces(context: ToolContext, start: Move, press: ToolPoi
     : movingIds;
   const body = { plane, corners, keepsLine: true, excludeIds: start.copyCount > 0 ? undefined : movingIds };
 
+  function locateBody(
+    pointer: ToolPointer,
+    lastLanding: Landing | null,
+  ): (SnappedOffset & { landing: Landing | null }) | null {
+    const currentScene =
+      root.volume.kind === 'component' ? refineGrid(context.getScene()) : context.getScene();
+    const footRay = getFootRay(pointer.ray);
+    const landing = lastLanding && findLanding(currentScene, footRay, root.volume, lastLanding, obstacleIds);
+    const point = landing?.point ?? intersectWorkPlane(footRay, plane);
+    return point && { ...snapOffset(currentScene, pointer, body, subtractVectors(point, foot)), landing };
+  }
+
   function createState(move: Move, landing: Landing | null, snap: Snap | null): ToolState {
     const state: ToolState = {
       hint: 'Drop it in place, or type a distance.',
       draft: snap && createMoveDraft(context, move),
       snap,
       onDrag(pointer) {
-        const currentScene =
-          root.volume.kind === 'component' ? refineGrid(context.getScene()) : context.getScene();
-        const footRay = getFootRay(pointer.ray);
-        const nextLanding = landing && findLanding(currentScene, footRay, root.volume, landing, obstacleIds);
-        const point = nextLanding?.point ?? intersectWorkPlane(footRay, plane);
-        if (!point) return state;
-        const snapped = snapOffset(currentScene, pointer, body, subtractVectors(point, foot));
-        return createState({ ...move, offset: snapped.offset }, nextLanding, snapped.snap);
+        const located = locateBody(pointer, landing);
+        return located
+          ? createState({ ...move, offset: located.offset }, located.landing, located.snap)
+          : state;
+      },
+      isSameAt(pointer) {
+        const located = snap && body.excludeIds && locateBody(pointer, landing);
+        return located ? measureDistance(located.offset, move.offset) < 1e-9 : false;
       },
       onRelease: () => finishMove(context, move),
     };

@@ -12,12 +12,16 @@ const MAX_DEVIATION = 0.04;
 const CLOSING_REACH = 1.5;
 const MAX_DEPTH_JUMP = 4;
 
+/** A small loop closes only when its gap is also small for its size. */
+const MAX_CLOSING_GAP_RATIO = 0.4;
+
 interface FreehandLine {
   points: Vec3[];
   /** The samples that the last segment stands for. */
   skippedPoints: Vec3[];
   surface: Surface;
-  hasLeftStart: boolean;
+  /** The farthest that the line has been from its start, in pick radii. */
+  maxOffset: number;
 }
 
 /** A line that runs off the edge of a face stays in its plane, instead of dropping to what lies far behind. */
@@ -53,14 +57,14 @@ function extendLine(context: ToolContext, line: FreehandLine, pointer: ToolPoint
     points: [...(isStraight ? points.slice(0, -1) : points), surface.point],
     skippedPoints: isStraight ? skippedPoints : [],
     surface,
-    hasLeftStart: line.hasLeftStart || measurePickOffset(pointer, points[0]) > 2 * CLOSING_REACH,
+    maxOffset: Math.max(line.maxOffset, measurePickOffset(pointer, points[0])),
   };
 }
 
 function createState(context: ToolContext, line: FreehandLine, pointer: ToolPointer): ToolState {
   const { points } = line;
-  const isClosing =
-    line.hasLeftStart && points.length >= 4 && measurePickOffset(pointer, points[0]) <= CLOSING_REACH;
+  const closingReach = Math.min(CLOSING_REACH, line.maxOffset * MAX_CLOSING_GAP_RATIO);
+  const isClosing = points.length >= 4 && measurePickOffset(pointer, points[0]) <= closingReach;
   return {
     hint: 'Come back to the start to close a loop.',
     draftStroke: createDraftStroke(context, points),
@@ -74,9 +78,5 @@ function createState(context: ToolContext, line: FreehandLine, pointer: ToolPoin
 }
 
 export function drawFreehandLine(context: ToolContext, surface: Surface, pointer: ToolPointer): ToolState {
-  return createState(
-    context,
-    { points: [surface.point], skippedPoints: [], surface, hasLeftStart: false },
-    pointer,
-  );
+  return createState(context, { points: [surface.point], skippedPoints: [], surface, maxOffset: 0 }, pointer);
 }

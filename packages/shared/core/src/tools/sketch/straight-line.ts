@@ -36,6 +36,9 @@ export function drawStraightLine(context: ToolContext, start: SnappedSurface): T
             ? 'Tap on, or the first point to close the loop.'
             : 'Tap the next point.',
         draftStroke: createDraftStroke(context, points),
+        onLeave() {
+          if (polyline.points.length >= 2) commitStroke(context, polyline.points, false);
+        },
         actions: plane && [
           {
             id: 'switchFace',

@@ -117,7 +117,7 @@ function createChainState(context: ToolContext, chain: Chain, snap: Snap | null 
   const { wallId, start, previous } = chain;
   const follow = (pointer: ToolPointer): ToolState =>
     createChainState(context, chain, locateEnd(context, chain, pointer));
-  const lastLength = previous ? [createWallLength(context, previous, start.point)] : [];
+  const lastLength = previous ? [{ ...createWallLength(context, previous, start.point), segments: [] }] : [];
   return {
     hint: previous
       ? 'Tap the next corner, or Done to finish.'
