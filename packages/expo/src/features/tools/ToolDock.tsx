@@ -43,9 +43,9 @@ function ComponentsButton(): ReactElement {
   );
 }
 
-function WideHint(): ReactElement {
+function HintPill(): ReactElement {
   return (
-    <View pointerEvents="none" aria-live="polite">
+    <View pointerEvents="none" aria-live="polite" className="shrink">
       <Pill label={useHint()} fill="card" className="px-3.5 py-1.5" />
     </View>
   );
@@ -69,7 +69,7 @@ function WideDock(): ReactElement {
           <PrecisionMenu />
           {hasTool && <SnapSwitch />}
         </View>
-        <WideHint />
+        <HintPill />
         <View pointerEvents="box-none" className="flex-1 flex-row justify-end gap-2 web:min-w-fit">
           <ToolActions />
         </View>
@@ -117,24 +117,50 @@ function PhoneActionRow(): ReactElement {
   );
 }
 
-function PhoneDock(): ReactElement {
-  const isTypingDimension = useStore(getValueEntryStore(useSession()), (entry) => entry !== null);
+function UprightDock(): ReactElement {
   return (
-    <KeyboardStickyView pointerEvents="box-none" enabled={!isTypingDimension}>
-      <View pointerEvents="box-none" className="gap-2.5">
-        <ToolOptions />
-        <PhoneActionRow />
-        <RaisedFrame className="gap-1 rounded-3xl px-1 pb-1.5 pt-2">
+    <View pointerEvents="box-none" className="gap-2.5">
+      <ToolOptions />
+      <PhoneActionRow />
+      <RaisedFrame className="gap-1 rounded-3xl px-1 pb-1.5 pt-2">
+        <PhoneHint />
+        <View role="toolbar" aria-label="Tools" className="flex-row">
+          <ToolButtons />
+        </View>
+      </RaisedFrame>
+    </View>
+  );
+}
+
+/** A turned phone has little height, so everything lies in two low rows. */
+function TurnedDock(): ReactElement {
+  return (
+    <View pointerEvents="box-none" className="gap-1.5">
+      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-2 pr-14">
+        <View pointerEvents="none" className="shrink rounded-card border border-hairline bg-card px-2 py-1">
           <PhoneHint />
-          <View role="toolbar" aria-label="Tools" className="flex-row">
-            <ToolButtons />
-          </View>
-        </RaisedFrame>
+        </View>
+        <ToolOptions />
       </View>
-    </KeyboardStickyView>
+      <View pointerEvents="box-none" className="flex-row items-center gap-2.5">
+        <RaisedFrame role="toolbar" aria-label="Tools" className="w-[364px] flex-row rounded-[20px] p-0.5">
+          <ToolButtons />
+        </RaisedFrame>
+        <View pointerEvents="box-none" className="flex-1">
+          <PhoneActionRow />
+        </View>
+      </View>
+    </View>
   );
 }
 
 export function ToolDock(): ReactElement {
-  return useLayout().isWide ? <WideDock /> : <PhoneDock />;
+  const { isWide, isLandscape } = useLayout();
+  const isTypingDimension = useStore(getValueEntryStore(useSession()), (entry) => entry !== null);
+  if (isWide) return <WideDock />;
+  return (
+    <KeyboardStickyView pointerEvents="box-none" enabled={!isTypingDimension}>
+      {isLandscape ? <TurnedDock /> : <UprightDock />}
+    </KeyboardStickyView>
+  );
 }

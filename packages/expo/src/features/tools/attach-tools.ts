@@ -28,11 +28,12 @@ function followEditor(
   ];
 }
 
-function tickOnSnaps(controller: ToolController): () => void {
+/** Calls `onSnap` each time that the pointer catches on something new in the model. */
+export function subscribeToSnaps(controller: ToolController, onSnap: () => void): () => void {
   let lastLabel: string | undefined;
   return controller.subscribe(() => {
     const { snap } = controller.getFeedback();
-    if (snap && !isFreeSnap(snap) && snap.label !== lastLabel) playHapticTick();
+    if (snap && !isFreeSnap(snap) && snap.label !== lastLabel) onSnap();
     lastLabel = snap?.label;
   });
 }
@@ -59,7 +60,7 @@ export function attachTools(session: EditorSession): () => void {
   const cleanups = [
     ...followEditor(session, controller),
     controller.subscribe(session.requestFrame),
-    tickOnSnaps(controller),
+    subscribeToSnaps(controller, playHapticTick),
     reportFailures(session),
     attachKeyboard((press) => runKeyCommand(session, press)),
   ];

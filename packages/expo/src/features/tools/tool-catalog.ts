@@ -1,4 +1,4 @@
-import type { ToolId } from '@basswood/core/records';
+import { toolIdSchema, type ToolId } from '@basswood/core/records';
 import type { IconName } from '~/components/Icon';
 
 interface ToolDescription {
@@ -20,13 +20,4 @@ export const TOOLS: Record<ToolId, ToolDescription> = {
   measure: { label: 'Measure', icon: 'tape-measure', key: 'T' },
 };
 
-export const MODELLING_TOOL_IDS: readonly ToolId[] = [
-  'box',
-  'pushPull',
-  'cut',
-  'slab',
-  'wall',
-  'move',
-  'stretch',
-  'sketch',
-];
+export const MODELLING_TOOL_IDS: readonly ToolId[] = toolIdSchema.exclude(['component', 'measure']).options;

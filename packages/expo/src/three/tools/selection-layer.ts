@@ -77,10 +77,10 @@ export function createSelectionLayer(context: LayerContext, getFeedback: () => T
     object.visible = frame.role === 'single';
     if (!object.visible) return;
     const { isBusy, draftIds } = getFeedback();
-    const shown = listEditableVolumes(
-      frame.solid,
-      isBusy && draftIds.length > 0 ? draftIds : frame.state.selection,
-    );
+    const { tool, selection } = frame.state;
+    // An outline would hide a line that is being drawn along it.
+    const keepsSelection = !isBusy || (draftIds.length === 0 && (tool === 'move' || tool === 'stretch'));
+    const shown = listEditableVolumes(frame.solid, keepsSelection ? selection : draftIds);
     outline.setVolumes(shown.filter(({ volume }) => !isCut(volume)));
     activeGhosts.setVolumes(shown.filter(({ volume }) => isCut(volume)));
     updateOtherGhosts(frame);

@@ -3,7 +3,7 @@ import { createTransform, type Ring, type Vec2, type Vec3 } from '../math';
 
 const ELLIPSE_SIDE_COUNT = 16;
 
-export function createPrismPart(profile: Ring, bottom: number, top: number, finish: Finish): ComponentPart {
+function createPrismPart(profile: Ring, bottom: number, top: number, finish: Finish): ComponentPart {
   return { transform: createTransform([0, 0, bottom]), profile, height: top - bottom, finish };
 }
 

@@ -11,6 +11,8 @@ const SEARCH_RADIUS = 30;
 /** More sources would leave no position free of an alignment. */
 const MAX_SOURCE_COUNT = 12;
 const MAX_CANDIDATE_COUNT = 40;
+/** An outline with more points is a curve, whose corners mean nothing. */
+const MAX_PROFILE_POINTS = 12;
 
 export interface Alignment {
   /** How far to move along the direction in order to line up with `source`. */
@@ -39,7 +41,9 @@ export function listAlignmentSources(
     MAX_CANDIDATE_COUNT + (excludeIds?.size ?? 0),
   );
   return findVolumesNear(scene.solid, point, radius)
-    .filter(({ volume }) => !excludeIds?.has(volume.id))
+    .filter(
+      ({ volume }) => !excludeIds?.has(volume.id) && (volume.profile?.length ?? 0) <= MAX_PROFILE_POINTS,
+    )
     .sort((a, b) => measureSquaredGap(a, point) - measureSquaredGap(b, point))
     .slice(0, MAX_SOURCE_COUNT)
     .flatMap(listCorners)

@@ -21,6 +21,7 @@ const SLOT_WIDTH = 240;
 const ENTRY_SIZE = { width: 240, height: 130 };
 const RAIL_WIDTH = 56;
 const DOCK_HEIGHT = 210;
+const TURNED_DOCK_HEIGHT = 124;
 /** On a phone the name must clear the finger. */
 const SNAP_LABEL_RISE = { wide: 28, phone: 56 };
 
@@ -35,7 +36,7 @@ function useFreeArea(): ScreenArea {
     left: margins.left + RAIL_WIDTH - railWidth,
     right: width - margins.right - (hasPanel ? SIZES.panelWidth : railWidth),
     top: contentTop,
-    bottom: height - margins.bottom - DOCK_HEIGHT,
+    bottom: height - margins.bottom - (isWide || isStacked ? DOCK_HEIGHT : TURNED_DOCK_HEIGHT),
   };
 }
 

@@ -4,7 +4,7 @@ import { getMidpoint } from '@basswood/core/shapes';
 import type { Dimension } from '@basswood/core/tools';
 
 /** All in layout points. */
-export const PILL_HEIGHT = 26;
+const PILL_HEIGHT = 26;
 const PILL_PADDING = 20;
 const CHARACTER_WIDTH = 7.2;
 const EDGE_GAP = 14;

@@ -1,7 +1,7 @@
 import { STROKE_COLORS } from '@basswood/config/tokens';
 import type { Result, ToolId } from '@basswood/core/records';
 import { checkRange, SIZE_RANGE, STROKE_WIDTHS, type WallAlignment } from '@basswood/core/tools';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Chip } from '~/components/Chip';
 import { ColorSwatches } from '~/components/ColorSwatches';
@@ -160,24 +160,24 @@ function SketchOptions(): ReactElement {
   );
 }
 
-const OPTIONS_BY_TOOL: Partial<Record<ToolId, ComponentType>> = {
-  slab: SlabOptions,
-  wall: WallOptions,
-  move: MoveOptions,
-  sketch: SketchOptions,
+const OPTIONS_BY_TOOL: Partial<Record<ToolId, ReactElement>> = {
+  slab: <SlabOptions />,
+  wall: <WallOptions />,
+  move: <MoveOptions />,
+  sketch: <SketchOptions />,
 };
 
 export function ToolOptions(): ReactElement | null {
   const toolId = useEditorState((state) => state.tool);
-  const Options = toolId && OPTIONS_BY_TOOL[toolId];
-  if (!Options) return null;
+  const options = toolId && OPTIONS_BY_TOOL[toolId];
+  if (!options) return null;
   return (
     <View
       role="group"
       aria-label="Tool options"
       className="max-w-full flex-row items-start gap-1 self-center rounded-card border border-hairline bg-card p-1"
     >
-      <Options />
+      {options}
     </View>
   );
 }

@@ -118,11 +118,12 @@ function pressVolume(context: ToolContext, idle: ToolState, press: ToolPointer):
 
 export function createMoveTool(context: ToolContext): ToolState {
   const verb = context.getSettings().isCopying ? 'copy' : 'move';
+  const subject = listMoveHandles(context).length > 0 ? 'the selection or a handle' : 'a volume';
   const idle: ToolState = {
     isIdle: true,
     hint:
       context.host.getSelection().length > 0
-        ? `Drag it or a handle to ${verb} it.`
+        ? `Drag ${subject} to ${verb} it.`
         : `Drag a volume to ${verb} it, or tap to select.`,
     listHandles: () => listMoveHandles(context),
     onHover: (pointer) => ({ ...idle, activeHandleId: pickHandle(listMoveHandles(context), pointer)?.id }),
