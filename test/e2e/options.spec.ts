@@ -162,7 +162,7 @@ test('three massing options are measured against targets, on screen and in the C
 
   await test.step('each option shows its areas and differences', async () => {
     for (const { name, areas } of MASSINGS) {
-      await editor.press(panel.getByRole('radio', { name: name.at(-1), exact: true }));
+      await editor.press(panel.getByRole('radio', { name }));
       for (const [typeName, area] of Object.entries(areas)) {
         const difference = (area - TARGET_AREAS[typeName])
           .toLocaleString('en', { signDisplay: 'always' })
@@ -174,7 +174,7 @@ test('three massing options are measured against targets, on screen and in the C
   });
 
   await test.step('a figure opens its breakdown', async () => {
-    await editor.press(panel.getByRole('radio', { name: 'B', exact: true }));
+    await editor.press(panel.getByRole('radio', { name: 'Option B' }));
     await editor.press(getButton(page, /^Retail, /));
     await expect(panel.getByRole('group')).toHaveText([
       /Footprint × floors2,400/,

@@ -18,7 +18,6 @@ import { TypeDialog } from './TypeDialog';
 function TargetRow({ type, onEdit }: { type: ProgramType; onEdit(): void }): ReactElement {
   const session = useSession();
   const units = useUnits();
-  const types = useProgramTypes();
   return (
     <View className="flex-row items-start gap-4">
       <View className="flex-1">
@@ -39,7 +38,10 @@ function TargetRow({ type, onEdit }: { type: ProgramType; onEdit(): void }): Rea
         suffix={`${units}²`}
         read={(text) => readTargetArea(text, units)}
         onCommit={(targetArea) =>
-          submitProgramTypes(session, updateProgramType(types, type.key, { targetArea }))
+          submitProgramTypes(
+            session,
+            updateProgramType(session.getDocument().scene.programTypes, type.key, { targetArea }),
+          )
         }
         className="w-32"
       />

@@ -100,15 +100,17 @@ function partitionByRoof(polygons: Polygon[], { placed, cuts }: CutVolume): Part
 
 /** Returns the parts of `column` that the cut volume fills. */
 function listFilledCells(column: Cell, { placed, cuts }: CutVolume): Cell[] {
-  let cells = [column];
+  let cells = getConvexPieces(placed).flatMap(({ planes }) => clipCell(column, planes) ?? []);
   for (const cut of cuts) {
     if (!doBoxesShareSpace(column.box, toBox(cut.bounds))) continue;
-    for (const { planes } of getConvexPieces(cut))
-      cells = cells.flatMap((cell) => subtractFromCell(cell, planes));
+    for (const { planes, bounds } of getConvexPieces(cut)) {
+      const box = toBox(bounds);
+      cells = cells.flatMap((cell) =>
+        doBoxesShareSpace(cell.box, box) ? subtractFromCell(cell, planes) : cell,
+      );
+    }
   }
-  return cells
-    .flatMap((cell) => getConvexPieces(placed).flatMap(({ planes }) => clipCell(cell, planes) ?? []))
-    .filter(({ box }) => box[5] - box[2] > getMinThickness(placed));
+  return cells.filter(({ box }) => box[5] - box[2] > getMinThickness(placed));
 }
 
 function partitionByColumn(polygon: Polygon, cutVolume: CutVolume, z: number): Partition {

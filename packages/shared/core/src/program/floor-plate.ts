@@ -79,3 +79,24 @@ export function measureFloorPlate(
     area,
   };
 }
+
+/** True when the volume, and each of `neighbors` that reaches either floor, runs upright through both floors. */
+export function areFloorsAlike(
+  placed: PlacedVolume,
+  neighbors: readonly PlacedVolume[],
+  lower: FloorLevels,
+  upper: FloorLevels,
+): boolean {
+  const bottom = lower.bottom + SURFACE_DEPTH;
+  const top = upper.middle + SECTION_OFFSET;
+  function isUniform(other: PlacedVolume): boolean {
+    const { min, max } = other.bounds;
+    return max[2] <= bottom || min[2] > top || (min[2] <= bottom && max[2] > top && isUpright(other));
+  }
+  return isUpright(placed) && neighbors.every(isUniform);
+}
+
+/** Floors that are alike have no carved rooms, so the copy depends on nothing above its section. */
+export function copyFloorPlate(plate: FloorPlate, { bottom, middle }: FloorLevels): FloorPlate {
+  return { ...plate, bottom, middle, dependencyTop: middle + SECTION_OFFSET };
+}

@@ -1,56 +1,44 @@
 import {
+  createPlanMask,
   createPlanRectangle,
   partitionByItems,
   partitionPolygons,
   sumPolygonAreas,
-  type Partition,
   type PlanMask,
 } from '../convex';
-import type { OptionSolid, PlacedVolume, Polygon } from '../kernel';
+import type { OptionSolid, PlacedVolume } from '../kernel';
 import { toBox, type Box } from '../kernel/geometry/box';
 import type { Ring } from '../math';
 import { isSolidVolume } from '../records';
-import {
-  createCutVolume,
-  listShadowMasks,
-  measureTop,
-  partitionByCover,
-  SURFACE_DEPTH,
-  type CutVolume,
-} from './cut-volume';
+import { createCutVolume, measureTop, partitionByCover, SURFACE_DEPTH, type CutVolume } from './cut-volume';
+import { getUncutFootprint } from './ranking';
 import { measureAreaOnSite } from './site';
 
-/** An add volume above the ground. Most lie within a larger one, so the optional fields are filled on first use. */
-interface Obstacle {
+/** An add volume above the ground. Most lie within a larger one, so `masks` is computed on first use. */
+interface FootprintItem {
   placed: PlacedVolume;
   box: Box;
-  shadowMasks?: PlanMask[];
-  cutVolume?: CutVolume;
+  masks?: PlanMask[];
 }
 
-function splitByObstacle(solid: OptionSolid, polygon: Polygon, obstacle: Obstacle): Partition {
-  const { placed } = obstacle;
-  const byShadow = partitionPolygons([polygon], (obstacle.shadowMasks ??= listShadowMasks(placed)));
-  if (byShadow.inside.length === 0) return byShadow;
-  const cutVolume = (obstacle.cutVolume ??= createCutVolume(
-    placed,
-    solid.findVolumesInBounds(placed.bounds),
-  ));
-  if (cutVolume.cuts.length === 0 && placed.bounds.min[2] >= 0) return byShadow;
-  const byCover = partitionByCover(byShadow.inside, cutVolume, SURFACE_DEPTH);
-  return { inside: byCover.inside, outside: byShadow.outside.concat(byCover.outside) };
+/** Returns what the cuts leave of `placed` above the ground, as seen from above. */
+function listFootprintMasks(solid: OptionSolid, placed: PlacedVolume): PlanMask[] {
+  const cutVolume = createCutVolume(placed, solid.findVolumesInBounds(placed.bounds));
+  const { polygons } = getUncutFootprint(placed);
+  const { inside, outside } = partitionByCover(polygons, cutVolume, SURFACE_DEPTH);
+  return (outside.length === 0 ? polygons : inside).flatMap((polygon) => createPlanMask(polygon) ?? []);
 }
 
 /** Returns the ground area in m² that the solid above z = 0 covers, seen from above, within `siteOutline` if given. */
 export function measureFootprint(solid: OptionSolid, siteOutline?: Ring): number {
   const bounds = solid.getBounds();
   if (!bounds) return 0;
-  const obstacles = solid
+  const items = solid
     .listPlacedVolumes()
     .filter((placed) => isSolidVolume(placed.volume) && placed.bounds.max[2] > 2 * SURFACE_DEPTH)
-    .map((placed): Obstacle => ({ placed, box: toBox(placed.bounds) }));
-  const { inside } = partitionByItems([createPlanRectangle(toBox(bounds))], obstacles, (polygon, obstacle) =>
-    splitByObstacle(solid, polygon, obstacle),
+    .map((placed): FootprintItem => ({ placed, box: toBox(placed.bounds) }));
+  const { inside } = partitionByItems([createPlanRectangle(toBox(bounds))], items, (polygon, item) =>
+    partitionPolygons([polygon], (item.masks ??= listFootprintMasks(solid, item.placed))),
   );
   return siteOutline ? measureAreaOnSite(inside, siteOutline) : sumPolygonAreas(inside);
 }

@@ -2,7 +2,7 @@ import type { OptionSolid, PlacedVolume } from '../kernel';
 import type { Range } from '../records';
 import { sumBreakdowns } from './breakdown';
 import { createCutVolume, SURFACE_DEPTH } from './cut-volume';
-import { measureFloorPlate } from './floor-plate';
+import { areFloorsAlike, copyFloorPlate, measureFloorPlate } from './floor-plate';
 import { isCountedVolume, listFloorLevels } from './floors';
 import { getUncutFootprint, ranksBefore } from './ranking';
 import type { FloorPlate, Program, VolumeArea } from './types';
@@ -29,9 +29,16 @@ function measureVolumeArea(
   const earlierVolumes = neighbors.filter(
     (other) => other !== placed && isCountedVolume(other.volume) && ranksBefore(other, placed),
   );
-  const floors = listFloorLevels(placed).map(
-    (levels, index) => reusableFloors[index] ?? measureFloorPlate(cutVolume, earlierVolumes, levels),
-  );
+  const deductingVolumes = earlierVolumes.concat(cutVolume.cuts);
+  const floors: FloorPlate[] = [];
+  for (const levels of listFloorLevels(placed)) {
+    const below = floors.at(-1);
+    const reusable = reusableFloors[floors.length];
+    if (reusable) floors.push(reusable);
+    else if (below && areFloorsAlike(placed, deductingVolumes, below, levels))
+      floors.push(copyFloorPlate(below, levels));
+    else floors.push(measureFloorPlate(cutVolume, earlierVolumes, levels));
+  }
   return {
     volume: placed.volume,
     footprint: getUncutFootprint(placed).area,
