@@ -1,0 +1,3 @@
+import type { DecoderModule } from 'draco3d';
+
+export default function createDecoderModule(): Promise<DecoderModule>;

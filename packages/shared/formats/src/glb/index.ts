@@ -1,0 +1,4 @@
+export * from './constants';
+export { unpackGltf } from './container';
+export * from './types';
+export { writeGlb } from './write-glb';

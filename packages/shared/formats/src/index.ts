@@ -1,0 +1,2 @@
+export { contextVolumes } from './map';
+export { readModel } from './model';

@@ -1,0 +1,148 @@
+import { subtractVectors, type Vec3 } from '@basswood/core/math';
+import type { Task } from '@basswood/core/tasks';
+import { formatNumber } from '@basswood/core/units';
+import { assertTriangleCount, createNoSurfacesError, createUnreadableError } from '../import-error';
+import { chooseLocalOrigin } from '../local-origin';
+import { triangulateFace } from './triangulate-face';
+
+const LINES_PER_STEP = 2000;
+const COLORED_VERTEX_VALUE_COUNT = 6;
+/** three's loader would give the faces before the first `usemtl` that statement's material. */
+const UNNAMED_MATERIAL = '(unnamed)';
+
+export interface NormalizedObj {
+  /** Only `v`, `vt`, `usemtl` and triangular `f` statements. Positions are relative to `origin`. */
+  text: string;
+  origin: Vec3;
+  /** The argument of each `mtllib` statement. */
+  libraryPaths: Set<string>;
+  materialNames: Set<string>;
+}
+
+function splitValues(argument: string): string[] {
+  const commentStart = argument.indexOf('#');
+  return (commentStart < 0 ? argument : argument.slice(0, commentStart).trimEnd()).split(/\s+/);
+}
+
+/** Some exporters write the decimal comma of the computer's locale. */
+function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+/** Scanners write channels from 0 to 255, and other programs from 0 to 1. */
+function formatColor(channels: number[]): string {
+  const maxValue = channels.some((channel) => channel > 1) ? 255 : 1;
+  return channels.map((channel) => ` ${channel / maxValue}`).join('');
+}
+
+/** Turns `1/2/3` into `1/2`. Normals are computed from the faces. */
+function removeNormalIndex(corner: string): string {
+  const secondSlash = corner.indexOf('/', corner.indexOf('/') + 1);
+  return secondSlash < 0 ? corner : corner.slice(0, secondSlash);
+}
+
+class ObjNormalizer {
+  lineNumber = 0;
+  private readonly libraryPaths = new Set<string>();
+  private readonly materialNames = new Set<string>();
+  private readonly coordinates: number[] = [];
+  private readonly textBlocks: string[] = [];
+  private pendingLines = [`usemtl ${UNNAMED_MATERIAL}`];
+  private origin: Vec3 | null = null;
+  private triangleCount = 0;
+
+  addStatement(statement: string): void {
+    const keywordEnd = statement.search(/\s|$/);
+    const argument = statement.slice(keywordEnd).trimStart();
+    switch (statement.slice(0, keywordEnd)) {
+      case 'v':
+        return this.addVertex(splitValues(argument).map(parseDecimal));
+      case 'f':
+        return this.addFace(splitValues(argument).map(removeNormalIndex));
+      case 'vt':
+        this.pendingLines.push(`vt ${argument.replaceAll(',', '.')}`);
+        return;
+      case 'usemtl':
+        this.materialNames.add(argument);
+        this.pendingLines.push(`usemtl ${argument || UNNAMED_MATERIAL}`);
+        return;
+      case 'mtllib':
+        if (argument) this.libraryPaths.add(argument);
+    }
+  }
+
+  /** Joins the pending lines, which take several times more memory as separate strings. */
+  flushLines(): void {
+    this.textBlocks.push(this.pendingLines.join('\n'));
+    this.pendingLines = [];
+  }
+
+  getResult(): NormalizedObj {
+    const { origin, libraryPaths, materialNames } = this;
+    if (!origin) throw createUnreadableError('It holds no OBJ geometry.');
+    if (this.triangleCount === 0) throw createNoSurfacesError();
+    this.flushLines();
+    return { text: this.textBlocks.join('\n'), origin, libraryPaths, materialNames };
+  }
+
+  private createLineError(problem: string): Error {
+    return createUnreadableError(`Line ${formatNumber(this.lineNumber)} ${problem}.`);
+  }
+
+  private addVertex(values: number[]): void {
+    const point: Vec3 = [values[0], values[1], values[2]];
+    if (!point.every(Number.isFinite)) throw this.createLineError('has a vertex without three numbers');
+    this.origin ??= chooseLocalOrigin(point);
+    const [x, y, z] = subtractVectors(point, this.origin);
+    this.coordinates.push(x, y, z);
+    const colorText = values.length >= COLORED_VERTEX_VALUE_COUNT ? formatColor(values.slice(3, 6)) : '';
+    this.pendingLines.push(`v ${x} ${y} ${z}${colorText}`);
+  }
+
+  /** A negative index counts back from the latest vertex. */
+  private getCornerPoint(corner: string): Vec3 {
+    const { coordinates } = this;
+    const index = parseInt(corner, 10);
+    const offset = index < 0 ? coordinates.length + index * 3 : (index - 1) * 3;
+    if (!(offset >= 0 && offset < coordinates.length))
+      throw this.createLineError('uses a vertex that does not exist');
+    return [coordinates[offset], coordinates[offset + 1], coordinates[offset + 2]];
+  }
+
+  private addFace(corners: string[]): void {
+    if (corners.length < 3) return;
+    this.triangleCount += corners.length - 2;
+    assertTriangleCount(this.triangleCount);
+    const points = corners.map((corner) => this.getCornerPoint(corner));
+    const indices = corners.length === 3 ? [0, 1, 2] : triangulateFace(points);
+    for (let offset = 0; offset < indices.length; offset += 3) {
+      this.pendingLines.push(
+        `f ${corners[indices[offset]]} ${corners[indices[offset + 1]]} ${corners[indices[offset + 2]]}`,
+      );
+    }
+  }
+}
+
+/**
+ * Rewrites an OBJ file as one that three's loader reads correctly. On its own, that loader fans concave faces, draws
+ * a whole object as lines if it has one `l` statement, and turns a bad index into NaN.
+ */
+export function* normalizeObj(text: string): Task<NormalizedObj> {
+  const normalizer = new ObjNormalizer();
+  let continuedText = '';
+  for (const match of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+    const line = match[1].trim();
+    normalizer.lineNumber++;
+    if (line.endsWith('\\') && !line.startsWith('#')) {
+      continuedText += `${line.slice(0, -1)} `;
+    } else {
+      normalizer.addStatement((continuedText + line).trim());
+      continuedText = '';
+    }
+    if (normalizer.lineNumber % LINES_PER_STEP === 0) {
+      normalizer.flushLines();
+      yield match.index / text.length;
+    }
+  }
+  return normalizer.getResult();
+}
