@@ -116,7 +116,8 @@ class Simulation {
       device.crash();
       user.openScene();
     } else if (choice < 0.8) {
-      device.client.close();
+      if (this.random.next() < 0.5) device.client.close();
+      else device.crash();
       void drainQueues(device.createEnvironment());
       await this.clock.advance(this.random.range(0, 1500));
       user.openScene();

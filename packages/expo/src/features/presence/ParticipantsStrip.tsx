@@ -11,27 +11,33 @@ export function ParticipantsStrip(): ReactElement {
   const { store } = useSession();
   const { isOffline } = useSyncStatus();
   const participants = useParticipants();
-  const count = `${participants.length}/${LIMITS.maxParticipants}`;
+  const count = `${isOffline ? '–' : participants.length}/${LIMITS.maxParticipants}`;
 
+  function togglePanel(): void {
+    store.setState(({ panel }) => ({ panel: panel === 'participants' ? null : 'participants' }));
+  }
+
+  // The button lies behind the avatars, so that their initials are not part of its label.
   return (
-    <Pressable
-      role="button"
-      aria-label={`People here: ${isOffline ? 'unknown while offline' : count}`}
-      onPress={() =>
-        store.setState(({ panel }) => ({ panel: panel === 'participants' ? null : 'participants' }))
-      }
-      className="min-w-touch flex-row items-center gap-2 self-stretch rounded-full pl-1.5 pr-3.5 active:bg-well web:hover:bg-paper"
-    >
-      {isOffline ? (
-        <View className="pl-1.5">
-          <Icon name="account-multiple-outline" tone="muted" />
-        </View>
-      ) : (
-        <AvatarStack people={participants} />
-      )}
-      <Text variant="label" tone={isOffline ? 'muted' : 'ink'}>
-        {isOffline ? `–/${LIMITS.maxParticipants}` : count}
-      </Text>
-    </Pressable>
+    <View className="justify-center self-stretch">
+      <Pressable
+        role="button"
+        aria-label={`People here: ${isOffline ? 'unknown while offline' : count}`}
+        onPress={togglePanel}
+        className="absolute inset-0 rounded-full active:bg-well web:hover:bg-paper"
+      />
+      <View aria-hidden pointerEvents="none" className="flex-row items-center gap-2 pl-1.5 pr-3.5">
+        {isOffline ? (
+          <View className="pl-1.5">
+            <Icon name="account-multiple-outline" tone="muted" />
+          </View>
+        ) : (
+          <AvatarStack people={participants} />
+        )}
+        <Text variant="label" tone={isOffline ? 'muted' : 'ink'}>
+          {count}
+        </Text>
+      </View>
+    </View>
   );
 }
