@@ -12,9 +12,9 @@ const PLAN_CUT: Plane = { normal: [0, 0, 1], offset: 1.2 };
 const createNorthwardRay = (x: number, z: number): Ray => ({ origin: [x, -5, z], direction: [0, 1, 0] });
 const createDownwardRay = (x: number, y: number): Ray => ({ origin: [x, y, 50], direction: [0, 0, -1] });
 
-function measureSolidArea(fills: SliceFill[]): number {
+function measureFillArea(fills: SliceFill[], countedLayer = 'solid'): number {
   return fills.reduce(
-    (sum, { layer, points }) => sum + (layer === 'solid' ? measurePolygonArea(points) : 0),
+    (sum, { layer, points }) => sum + (layer === countedLayer ? measurePolygonArea(points) : 0),
     0,
   );
 }
@@ -163,18 +163,30 @@ describe('slice', () => {
     [0, 100],
     [9, 0],
   ])('cuts just above a face at %d m', (offset, area) => {
-    expect(measureSolidArea(evaluateOption([BLOCK]).slice({ normal: [0, 0, 1], offset }))).toBe(area);
+    expect(measureFillArea(evaluateOption([BLOCK]).slice({ normal: [0, 0, 1], offset }))).toBe(area);
   });
 
   it('cuts along any plane', () => {
     const plane = { normal: normalizeVector([-1, -1, 0]), offset: -5 * Math.SQRT2 };
-    expect(measureSolidArea(evaluateOption([BLOCK]).slice(plane))).toBeCloseTo(90 * Math.SQRT2, 9);
+    expect(measureFillArea(evaluateOption([BLOCK]).slice(plane))).toBeCloseTo(90 * Math.SQRT2, 9);
   });
 
   it('gives an overlap to a wall rather than to the mass round it', () => {
     const fills = evaluateOption([BLOCK, WALL]).slice(PLAN_CUT);
-    expect(measureSolidArea(fills.filter(({ volumeId }) => volumeId === 'wall'))).toBeCloseTo(0.8, 9);
-    expect(measureSolidArea(fills)).toBeCloseTo(100, 9);
+    expect(measureFillArea(fills.filter(({ volumeId }) => volumeId === 'wall'))).toBeCloseTo(0.8, 9);
+    expect(measureFillArea(fills)).toBeCloseTo(100, 9);
+  });
+
+  it.each<[Vec3, number, number]>([
+    [[0, 0, 1], 2, 7],
+    [[0, 0, 1], 3, 0],
+    [[0, 0, -1], -2.5, 7],
+    [[1, 0, 0], 0.5, 4],
+  ])('cuts context with the normal %j at %d m', (normal, offset, area) => {
+    const fills = evaluateOption([
+      createTestVolume({ kind: 'context', profile: L_PROFILE, position: [0, 0, 2] }),
+    ]).slice({ normal, offset });
+    expect(measureFillArea(fills, 'context')).toBeCloseTo(area, 9);
   });
 
   it('closes the opening of an excluded door', () => {

@@ -160,6 +160,15 @@ describe('components and context', () => {
     );
   });
 
+  it('draws equal components each at its own place', () => {
+    const tables = [0, 1].map((index) =>
+      createBox([10 * index, 0, 0], [2, 1, 1], { componentType: 'furniture-table', angle: index * Math.PI }),
+    );
+    const [{ bounds, surfaces }] = evaluateOption(tables).display().chunks;
+    expect(bounds).toEqual({ min: matchPoint([0, -1, 0]), max: matchPoint([10, 1, 1]) });
+    expect(new Set(surfaces.map(({ ownerId }) => ownerId))).toEqual(new Set(tables.map(({ id }) => id)));
+  });
+
   it('opens a door through a nested wall', () => {
     expect(evaluateOption([{ ...WALL, nesting: 3 }, DOOR]).measureVolume()).toBeCloseTo(2.4 - 0.378, 9);
   });

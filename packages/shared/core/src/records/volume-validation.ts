@@ -32,7 +32,7 @@ function isNear(value: number, expected: number): boolean {
 }
 
 /** Returns whether `transform` only rotates and translates: no scale, shear, mirror or projection. */
-export function isRigidTransform(transform: readonly number[]): boolean {
+function isRigidTransform(transform: readonly number[]): boolean {
   const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz } = transform;
   const areAxesOrthonormal =
     isNear(xx * xx + xy * xy + xz * xz, 1) &&

@@ -7,6 +7,8 @@ export type PlaneList = number[];
 /** Twelve numbers: the center, then three vectors from the center to the middles of three adjacent faces. */
 export type OrientedBox = number[];
 
+export const IDENTITY: Transform = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
+
 /**
  * Returns the local planes x = 0, y = 0 and z = 0 of `world`: the distances of a world point from them are its
  * local coordinates. This is the true inverse, not the transpose, because a rotation that went through float32

@@ -4,11 +4,19 @@ import { createEmptyBox, expandBox, type Box } from './box';
 import {
   createAxisPlanes,
   createOrientedBox,
+  IDENTITY,
   measureWorldBox,
   type OrientedBox,
   type PlaneList,
 } from './frame';
-import { createRectangleProfile, getProfile, type ConvexPart, type Profile } from './profile';
+import {
+  createRectangleProfile,
+  getProfile,
+  type ConvexPart,
+  type Profile,
+  type ProfileSide,
+} from './profile';
+import type { PlaneFrame } from './tagged-polygon';
 
 export type PrismShape = Pick<Volume, 'dims' | 'profile' | 'holes'>;
 
@@ -38,8 +46,6 @@ function measureOutlineBox(outline: Ring, height: number, world: Transform): Box
   }
   return box;
 }
-
-const IDENTITY: Transform = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
 
 /** A profile swept along local Z and placed in the world. Only its boxes are computed before they are needed. */
 export class Prism {
@@ -76,6 +82,36 @@ export class Prism {
     return (this.pieces ??= this.shape.profile
       ? this.getProfile().parts.map((part) => this.createPartPiece(part))
       : [this.createBoxPiece()]);
+  }
+
+  /** Returns the plane at the local height `z`, in which (u, v) are the local x and y. */
+  createLevelFrame(z: number): PlaneFrame {
+    const { world } = this;
+    // prettier-ignore
+    return {
+      originX: world[12] + world[8] * z,
+      originY: world[13] + world[9] * z,
+      originZ: world[14] + world[10] * z,
+      ux: world[0], uy: world[1], uz: world[2],
+      vx: world[4], vy: world[5], vz: world[6],
+    };
+  }
+
+  /** Returns the plane of a side, in which u runs along the side and v is the local z. */
+  createSideFrame({ x, y, directionX, directionY }: ProfileSide): PlaneFrame {
+    const { world } = this;
+    const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz } = world;
+    return {
+      originX: world[12] + xx * x + yx * y,
+      originY: world[13] + xy * x + yy * y,
+      originZ: world[14] + xz * x + yz * y,
+      ux: xx * directionX + yx * directionY,
+      uy: xy * directionX + yy * directionY,
+      uz: xz * directionX + yz * directionY,
+      vx: world[8],
+      vy: world[9],
+      vz: world[10],
+    };
   }
 
   private createBoxPiece(): Piece {

@@ -145,11 +145,3 @@ export function liftPolygon(tagged: TaggedPolygon, frame: PlaneFrame, isReversed
   }
   return polygon;
 }
-
-export function createPlaneFrame(
-  [originX, originY, originZ]: Vec3,
-  [ux, uy, uz]: Vec3,
-  [vx, vy, vz]: Vec3,
-): PlaneFrame {
-  return { originX, originY, originZ, ux, uy, uz, vx, vy, vz };
-}

@@ -1,35 +1,13 @@
-import { buildComponentParts } from '../../components';
 import { multiplyTransforms, type Bounds, type Transform } from '../../math';
 import { hasOpening, type Volume } from '../../records';
 import { toBounds } from '../geometry/box';
 import { Prism } from '../geometry/prism';
 import { getToleranceScale } from '../tolerances';
-import type { ComponentPart, DisplayLayer, Finish, PlacedVolume } from '../types';
+import type { PlacedVolume } from '../types';
+import { getComponentShape, type UncutPart } from './component-shapes';
 import { computeGrowth } from './growth';
 
 const MAX_INSERTION_SORT_LENGTH = 24;
-
-/** A prism that is drawn beside the solid and never cut: a part of a component, or a context building. */
-export interface UncutPart {
-  prism: Prism;
-  layer: DisplayLayer;
-  finish: Finish;
-}
-
-const MAX_CACHED_COMPONENT_SHAPES = 256;
-const partsByComponentShape = new Map<string, ComponentPart[]>();
-
-/** Equal components share their parts, and with them the profiles that are cached by a part's identity. */
-function getComponentParts(volume: Volume): ComponentPart[] {
-  const key = `${volume.componentType} ${volume.dims.x} ${volume.dims.y} ${volume.dims.z}`;
-  let parts = partsByComponentShape.get(key);
-  if (!parts) {
-    if (partsByComponentShape.size >= MAX_CACHED_COMPONENT_SHAPES) partsByComponentShape.clear();
-    parts = buildComponentParts(volume);
-    partsByComponentShape.set(key, parts);
-  }
-  return parts;
-}
 
 /** A valid volume at its place in the world. Immutable: an edit replaces the body. */
 export class Body extends Prism implements PlacedVolume {
@@ -66,16 +44,11 @@ export class Body extends Prism implements PlacedVolume {
   /** Returns no parts for an add or subtract volume. */
   getUncutParts(): UncutPart[] {
     if (this.volume.kind === 'context') return [{ prism: this, layer: 'context', finish: 'body' }];
-    return (this.uncutParts ??= getComponentParts(this.volume).map(
-      ({ transform, profile, height, finish }) => ({
-        prism: new Prism(
-          { profile, dims: { x: 0, y: 0, z: height } },
-          multiplyTransforms(this.world, transform),
-        ),
-        layer: finish === 'glass' ? 'glass' : 'component',
-        finish,
-      }),
-    ));
+    return (this.uncutParts ??= getComponentShape(this.volume).map(({ prism, layer, finish }) => ({
+      prism: new Prism(prism.shape, multiplyTransforms(this.world, prism.world)),
+      layer,
+      finish,
+    })));
   }
 }
 

@@ -1,9 +1,9 @@
-import { getAxis, transformPoint, type Bounds } from '../../math';
+import type { Bounds } from '../../math';
 import { createEmptyBox, doBoxesOverlap, expandBox, padBox, toBounds, toBox } from '../geometry/box';
 import { isInsidePlanes, type PlaneList } from '../geometry/frame';
 import { clipPolygon, type Polygon } from '../geometry/polygon';
 import { Prism } from '../geometry/prism';
-import { createPlaneFrame, liftPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
+import { liftPolygon, type TaggedPolygon } from '../geometry/tagged-polygon';
 import { FLUSH_TOLERANCE } from '../tolerances';
 import type { PlacedVolume } from '../types';
 
@@ -25,15 +25,10 @@ function toPrism(placement: Placement): Prism {
   return placement instanceof Prism ? placement : new Prism(placement.volume, placement.world);
 }
 
-function liftOutline({ world }: Prism, outline: TaggedPolygon, z: number, isReversed: boolean): Polygon {
-  const frame = createPlaneFrame(transformPoint(world, [0, 0, z]), getAxis(world, 0), getAxis(world, 1));
-  return liftPolygon(outline, frame, isReversed);
-}
-
 function createConvexPiece(prism: Prism, outline: TaggedPolygon, planes: PlaneList): ConvexPiece {
-  const bottom = liftOutline(prism, outline, 0, false);
-  const top = liftOutline(prism, outline, prism.shape.dims.z, false);
-  const faces = [liftOutline(prism, outline, 0, true), top];
+  const bottom = liftPolygon(outline, prism.createLevelFrame(0), false);
+  const top = liftPolygon(outline, prism.createLevelFrame(prism.shape.dims.z), false);
+  const faces = [liftPolygon(outline, prism.createLevelFrame(0), true), top];
   const box = createEmptyBox();
   for (let start = 0; start < top.length; start += 3) {
     const end = (start + 3) % top.length;

@@ -1,12 +1,13 @@
 import { crossVectors, normalizeVector, scaleVector, type Plane, type Vec3 } from '../../math';
 import type { Box } from '../geometry/box';
 import { measureLocalBox, type PlaneList } from '../geometry/frame';
+import type { Polygon } from '../geometry/polygon';
 import type { Prism } from '../geometry/prism';
 import {
   clipTaggedPolygon,
-  createPlaneFrame,
   HIDDEN_TAG,
   liftPolygon,
+  type LineList,
   type PlaneFrame,
   type TaggedPolygon,
 } from '../geometry/tagged-polygon';
@@ -37,8 +38,10 @@ function createSliceFrame({ normal, offset }: Plane): SliceFrame {
   const reference: Vec3 = Math.abs(normal[2]) < Math.SQRT1_2 ? [0, 0, 1] : [0, 1, 0];
   const uAxis = normalizeVector(crossVectors(reference, normal));
   const vAxis = crossVectors(normal, uAxis);
+  const [originX, originY, originZ] = scaleVector(normal, offset);
+  const [[ux, uy, uz], [vx, vy, vz]] = [uAxis, vAxis];
   return {
-    toWorld: createPlaneFrame(scaleVector(normal, offset), uAxis, vAxis),
+    toWorld: { originX, originY, originZ, ux, uy, uz, vx, vy, vz },
     axisPlanes: [...uAxis, 0, ...vAxis, 0, ...normal, offset],
   };
 }
@@ -53,20 +56,10 @@ function createBoxTest({ normal: [x, y, z], offset }: Plane): (box: Box) => bool
 }
 
 /** Returns the lines in which `planes` meet the slice, or null when a parallel one excludes all of it. */
-function listSectionLines(planes: PlaneList, axisPlanes: PlaneList): number[] | null {
-  const {
-    0: ux,
-    1: uy,
-    2: uz,
-    4: vx,
-    5: vy,
-    6: vz,
-    8: normalX,
-    9: normalY,
-    10: normalZ,
-    11: offset,
-  } = axisPlanes;
-  const lines: number[] = [];
+function listSectionLines(planes: PlaneList, axisPlanes: PlaneList): LineList | null {
+  const { 0: ux, 1: uy, 2: uz, 4: vx, 5: vy, 6: vz } = axisPlanes;
+  const { 8: normalX, 9: normalY, 10: normalZ, 11: offset } = axisPlanes;
+  const lines: LineList = [];
   for (let index = 0; index < planes.length; index += 4) {
     const x = planes[index];
     const y = planes[index + 1];
@@ -155,14 +148,19 @@ function collectSolidFills(bodies: Body[], frame: SliceFrame, fills: SliceFill[]
   }
 }
 
-function collectUncutFills(body: Body, frame: SliceFrame, fills: SliceFill[]): void {
-  for (const { prism, layer } of body.getUncutParts()) {
-    for (const section of collectSections(body, prism, frame, [])) {
-      const polygon = createSectionPolygon(section);
-      if (polygon)
-        fills.push({ volumeId: body.id, layer, points: liftPolygon(polygon, frame.toWorld, false) });
-    }
+function sliceUncutPrism(body: Body, prism: Prism, plane: Plane, frame: SliceFrame): Polygon[] {
+  const { world, shape } = prism;
+  // A plan of a city is this case thousands of times: the section of an upright prism is its profile.
+  if (plane.normal[2] === 1 && world[8] === 0 && world[9] === 0 && world[10] === 1) {
+    const z = plane.offset - world[14];
+    if (z + PLANE_SHIFT < 0 || z + PLANE_SHIFT > shape.dims.z) return [];
+    const levelFrame = prism.createLevelFrame(z);
+    return prism.getProfile().parts.map(({ polygon }) => liftPolygon(polygon, levelFrame, false));
   }
+  return collectSections(body, prism, frame, []).flatMap((section) => {
+    const polygon = createSectionPolygon(section);
+    return polygon ? [liftPolygon(polygon, frame.toWorld, false)] : [];
+  });
 }
 
 /** Treats the plane as one more face of each add that it crosses, so it needs no evaluated surface. */
@@ -177,6 +175,11 @@ export function sliceBodies(index: BodyIndex, plane: Plane, excludeIds?: Readonl
   );
   const fills: SliceFill[] = [];
   collectSolidFills(adds.concat(cuts), frame, fills);
-  for (const body of components.concat(context)) collectUncutFills(body, frame, fills);
+  for (const body of components.concat(context)) {
+    for (const { prism, layer } of body.getUncutParts()) {
+      for (const points of sliceUncutPrism(body, prism, plane, frame))
+        fills.push({ volumeId: body.id, layer, points });
+    }
+  }
   return fills;
 }

@@ -46,7 +46,7 @@ export function evaluateSolidTile(
     const fragments = clipFace(host, face.polygons, face.tagCount, listCovers(host, face, contacts));
     if (!fragments) continue;
     const { polygons, materials } = fragments;
-    const writer = new FaceWriter(tile, face, host.world, host.isCut);
+    const writer = new FaceWriter(tile, face, host, host.isCut);
     for (let index = 0; index < polygons.length; index++)
       writer.addPolygon(polygons[index], host.id, materials[index].id, 'body');
 

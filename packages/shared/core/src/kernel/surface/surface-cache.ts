@@ -7,7 +7,7 @@ import { CONTACT_MARGIN } from '../tolerances';
 import type { SolidDisplay } from '../types';
 import { createRootCell, type Cell, type CellEnvironment } from './cell';
 import type { Tile } from './tile';
-import { getUncutTiles } from './uncut-tiles';
+import { createComponentTiles, getUncutTiles } from './uncut-tiles';
 
 /** An edit that affects at most this many volumes is evaluated in one go. */
 const MAX_UNINTERRUPTED_BODIES = 200;
@@ -135,7 +135,7 @@ export class SurfaceCache implements CellEnvironment {
       const { kind } = body.volume;
       if ((kind === 'component' || kind === 'context') && !this.uncutTiles.has(body)) {
         if (shouldSkip()) return false;
-        const tiles = getUncutTiles(body);
+        const tiles = kind === 'component' ? createComponentTiles(body) : getUncutTiles(body);
         this.uncutTiles.set(body, tiles);
         for (const tile of tiles) this.addTile(tile);
       }

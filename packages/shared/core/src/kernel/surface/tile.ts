@@ -1,5 +1,6 @@
 import type { Transform, Vec3 } from '../../math';
 import type { Polygon } from '../geometry/polygon';
+import type { Prism } from '../geometry/prism';
 import { liftPolygon, type PlaneFrame, type TaggedPolygon } from '../geometry/tagged-polygon';
 import type { DisplayLayer, DisplaySurface, Finish } from '../types';
 import type { Face } from './face';
@@ -24,12 +25,14 @@ export interface Surface extends DisplaySurface {
 export interface Tile {
   layer: DisplayLayer;
   surfaces: Surface[];
-  /** World coordinates, six for each edge, in the order of `surfaces`. Every edge runs with `EDGE_DIRECTION`. */
+  /** Six coordinates for each edge, in the order of `surfaces`. Every edge runs with `EDGE_DIRECTION`. */
   edges: number[];
+  /** Places the tile when its coordinates are those of a shared shape. Null when they are in world space. */
+  world: Transform | null;
 }
 
 export function createTile(layer: DisplayLayer): Tile {
-  return { layer, surfaces: [], edges: [] };
+  return { layer, surfaces: [], edges: [], world: null };
 }
 
 /** Appends the surfaces and edges that `source` has for `face` to `target`. */
@@ -45,25 +48,6 @@ export function copyFace(source: Tile, face: Face, target: Tile): void {
   }
 }
 
-function createFaceFrame({ side, z }: Face, world: Transform): PlaneFrame {
-  const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz, 8: zx, 9: zy, 10: zz } = world;
-  if (!side) {
-    // prettier-ignore
-    return {
-      originX: world[12] + zx * z, originY: world[13] + zy * z, originZ: world[14] + zz * z,
-      ux: xx, uy: xy, uz: xz,
-      vx: yx, vy: yy, vz: yz,
-    };
-  }
-  const { x, y, directionX, directionY } = side;
-  // prettier-ignore
-  return {
-    originX: world[12] + xx * x + yx * y, originY: world[13] + xy * x + yy * y, originZ: world[14] + xz * x + yz * y,
-    ux: xx * directionX + yx * directionY, uy: xy * directionX + yy * directionY, uz: xz * directionX + yz * directionY,
-    vx: zx, vy: zy, vz: zz,
-  };
-}
-
 /** Writes the visible parts of one face into a tile, in world space. */
 export class FaceWriter {
   private readonly tile: Tile;
@@ -73,10 +57,10 @@ export class FaceWriter {
   private readonly orientation: number;
   private surface: Surface | null = null;
 
-  constructor(tile: Tile, face: Face, world: Transform, isCut: boolean) {
+  constructor(tile: Tile, face: Face, prism: Prism, isCut: boolean) {
     this.tile = tile;
     this.face = face;
-    this.frame = createFaceFrame(face, world);
+    this.frame = face.side ? prism.createSideFrame(face.side) : prism.createLevelFrame(face.z);
     this.orientation = face.normalZ < 0 === isCut ? 1 : -1;
   }
 
