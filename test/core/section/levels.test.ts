@@ -37,11 +37,15 @@ describe('listLevels', () => {
 describe('listPlanHeights', () => {
   it('cuts 1.2 m above each floor, and not above the roof', () => {
     const solid = evaluateOption([createBlock()]);
-    expect(listPlanHeights(solid, listLevels(solid))).toEqual([1.2, 4.2, 7.2]);
+    expect(listPlanHeights(solid, listLevels(solid), 'm')).toEqual([1.2, 4.2, 7.2]);
   });
 
   it('gives an empty scene a ground floor', () => {
-    expect(listPlanHeights(evaluateOption([]), [])).toEqual([1.2]);
+    expect(listPlanHeights(evaluateOption([]), [], 'm')).toEqual([1.2]);
+  });
+
+  it('cuts at 4 ft in a scene in feet', () => {
+    expect(listPlanHeights(evaluateOption([createBlock()]), [0], 'ft')).toEqual([1.2192]);
   });
 });
 

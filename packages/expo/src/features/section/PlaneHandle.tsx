@@ -22,20 +22,23 @@ import { useControlMargins } from './use-control-margins';
 const SNAP_RADIUS = 6;
 /** The extent of the handle and its pill around their point. */
 const HANDLE_REACH = { x: 40, top: 22, bottom: 56 };
+const OVERLAP_PENALTY = 10;
 const PILL_OFFSET = { x: 0, y: 42 };
 
 /** Returns the index of the point that is furthest to a side, by preference the lower right, and clear of the controls. */
 function chooseHandleIndex(points: Vec3[], view: ViewProjection, margins: EdgeInsets): number {
   const scores = points.map((point) => {
-    const { x, y } = view.projectPoint(point) ?? { x: Infinity, y: Infinity };
-    const isClear =
-      x - HANDLE_REACH.x > margins.left &&
-      x + HANDLE_REACH.x < view.width - margins.right &&
-      y - HANDLE_REACH.top > margins.top &&
-      y + HANDLE_REACH.bottom < view.height - margins.bottom;
-    return isClear
-      ? Math.abs(x - view.center.x) + (x + y) / 4
-      : -Math.hypot(x - view.center.x, y - view.center.y);
+    const screenPoint = view.projectPoint(point);
+    if (!screenPoint) return -Infinity;
+    const { x, y } = screenPoint;
+    const overlap = Math.max(
+      0,
+      margins.left - (x - HANDLE_REACH.x),
+      x + HANDLE_REACH.x - (view.width - margins.right),
+      margins.top - (y - HANDLE_REACH.top),
+      y + HANDLE_REACH.bottom - (view.height - margins.bottom),
+    );
+    return Math.abs(x - view.center.x) + (x + y) / 4 - OVERLAP_PENALTY * overlap;
   });
   return scores.indexOf(Math.max(...scores));
 }

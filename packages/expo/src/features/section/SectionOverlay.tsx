@@ -8,7 +8,7 @@ import { useSectionState } from './hooks';
 import { LevelLabels } from './LevelLabels';
 import { PlaneHandle } from './PlaneHandle';
 import { RoomLabels } from './RoomLabels';
-import { getSectionStore, selectSetting } from './section-store';
+import { getSectionStore, selectIsPlaneShown, selectSetting } from './section-store';
 
 function isOverlookingCut(pose: CameraPose, plane: Plane | null): boolean {
   if (!plane || isFirstPerson(pose)) return false;
@@ -20,6 +20,7 @@ export function SectionOverlay(): ReactNode {
   const session = useSession();
   const pane = usePane();
   const isCut = useEditorState((state) => state.clipPlane !== null);
+  const isPlaneShown = useEditorState(selectIsPlaneShown);
   const isStraightOn = useSectionState((state) => state.isStraightOn);
   const isPlan = useSectionState((state) => selectSetting(state).axis === 'z');
   const seesCut = useSyncExternalStore(pane.subscribe, () =>
@@ -38,7 +39,8 @@ export function SectionOverlay(): ReactNode {
     <>
       {isPlan && seesCut && <RoomLabels />}
       {!isPlan && isStraightOn && <LevelLabels />}
-      {isStraightOn ? <DrawingCaption /> : <PlaneHandle />}
+      {isStraightOn && <DrawingCaption />}
+      {!isStraightOn && isPlaneShown && <PlaneHandle />}
     </>
   );
 }

@@ -19,6 +19,8 @@ import { setAxis, setStraightOn, updateSection } from './section-actions';
 import { selectSetting } from './section-store';
 import { useSectionTaps } from './use-section-taps';
 
+/** On a narrower sheet, the two buttons fit side by side only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 const AXIS_OPTIONS = (['x', 'y', 'z'] as const).map((value) => ({ value, label: value.toUpperCase() }));
 
 function CutArea(): ReactNode {
@@ -43,7 +45,7 @@ const RoomTables = memo(function RoomTables(): ReactNode {
 export function SectionPanel(): ReactElement {
   const session = useSession();
   const { units, northAngle } = useDocument((document) => document.scene);
-  const { isWide } = useLayout();
+  const { isWide, isLandscape, width } = useLayout();
   const setting = useSectionState(selectSetting);
   const isStraightOn = useSectionState((state) => state.isStraightOn);
   const [isAligning, setIsAligning] = useState(false);
@@ -52,17 +54,19 @@ export function SectionPanel(): ReactElement {
   useSectionTaps(isAligning && axis !== 'z', () => setIsAligning(false));
 
   const buttonProps = isWide ? {} : ({ size: 'compact', className: 'flex-1' } as const);
+  const hasIcons = isWide || (!isLandscape && width >= MIN_WIDTH_FOR_ICONS);
+  const viewIcon = isStraightOn ? 'cube-outline' : 'eye-outline';
   const footer = (
     <View className={clsx('gap-3', !isWide && 'flex-row')}>
       <Button
         label={isStraightOn ? 'Back to 3D' : 'Look straight on'}
-        icon={isStraightOn ? 'cube-outline' : 'eye-outline'}
+        icon={hasIcons ? viewIcon : undefined}
         onPress={() => setStraightOn(session, !isStraightOn)}
         {...buttonProps}
       />
       <Button
         label="Export drawing"
-        icon="tray-arrow-down"
+        icon={hasIcons ? 'tray-arrow-down' : undefined}
         variant="primary"
         isDisabled={!enabled}
         onPress={() => setIsExporting(true)}

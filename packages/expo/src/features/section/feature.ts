@@ -4,7 +4,7 @@ import { createPlaneLayer, type PlaneGuides } from '~/three/section/plane-layer'
 import { attachSection } from './attach-section';
 import { attachMeasurements, getMeasurementStore } from './measurements';
 import { RoomNameDialog } from './RoomNameDialog';
-import { getActiveSetting, getSectionStore } from './section-store';
+import { getActiveSetting, getSectionStore, selectIsPlaneShown } from './section-store';
 import { SectionOverlay } from './SectionOverlay';
 import { SectionPanel } from './SectionPanel';
 
@@ -13,11 +13,9 @@ function getPlaneGuides(session: EditorSession, optionId: string): PlaneGuides |
   const { bounds, byOptionId } = getMeasurementStore(session).getState();
   const measurements = byOptionId.get(optionId);
   if (!placement || !measurements) return null;
-  return {
-    placement,
-    bounds,
-    levels: getSectionStore(session).getState().isStraightOn ? measurements.levels : null,
-  };
+  if (getSectionStore(session).getState().isStraightOn)
+    return { placement, bounds, levels: measurements.levels };
+  return selectIsPlaneShown(session.store.getState()) ? { placement, bounds, levels: null } : null;
 }
 
 export const sectionFeature: EditorFeature = {

@@ -47,7 +47,7 @@ function measureOption(
     cutArea: sectionOf(solid, setting).area,
     rooms: setting.axis === 'z' ? findRooms(solid, setting.offset, roomNames) : [],
     levels,
-    planHeights: listPlanHeights(solid, levels),
+    planHeights: listPlanHeights(solid, levels, session.getDocument().scene.units),
   };
 }
 

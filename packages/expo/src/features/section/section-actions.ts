@@ -15,10 +15,10 @@ import { roundOffset } from './offset-snapping';
 import { getSectionStore, selectSetting, type SectionSetting } from './section-store';
 
 /** Returns a plan of the selection's storey, or else of the ground floor. */
-export function createPlanSetting({ store, solids }: EditorSession): SectionSetting {
+export function createPlanSetting({ store, solids, getDocument }: EditorSession): SectionSetting {
   const { optionId, selection } = store.getState();
   const solid = solids.getSolid(optionId);
-  const heights = listPlanHeights(solid, listLevels(solid));
+  const heights = listPlanHeights(solid, listLevels(solid), getDocument().scene.units);
   const base = solid.getPlacedVolume(selection[0])?.bounds.min[2] ?? 0;
   const offset = heights.find((height) => height > base) ?? heights[heights.length - 1];
   return { axis: 'z', offset, enabled: true, flipped: false, turn: 0 };

@@ -4,6 +4,7 @@ import { PLAN_CUT_HEIGHT, type Room } from '@basswood/core/section';
 import { createStore } from 'zustand/vanilla';
 import { defineSessionValue } from '~/features/editor/session/session-value';
 import type { EditorSession } from '~/features/editor/session/types';
+import type { EditorState } from '~/store/editor-store';
 
 export type SectionSetting = Omit<Section, 'sceneId'>;
 
@@ -44,6 +45,11 @@ export const getSectionStore = defineSessionValue((session) => {
 
 export function selectSetting({ planSetting, ownSetting }: SectionState): SectionSetting {
   return planSetting ?? ownSetting;
+}
+
+/** The border and handle give way to another panel's own guides, such as the sun's. */
+export function selectIsPlaneShown({ panel }: EditorState): boolean {
+  return panel === null || panel === 'section';
 }
 
 /** Returns the setting that cuts the model now, or null when nothing is cut. */

@@ -1,5 +1,5 @@
 import { COLORS } from '@basswood/config/tokens';
-import { getBoundsRadius, interpolatePoints, type Bounds, type Vec3 } from '@basswood/core/math';
+import { getBoundsRadius, type Bounds, type Vec3 } from '@basswood/core/math';
 import {
   computeExtent,
   getSectionFrame,

@@ -1,7 +1,8 @@
 import type { OptionSolid, PlacedVolume } from '../kernel';
 import { getAxis, getBoundsCenter } from '../math';
 import { listFloorLevels } from '../program';
-import { isSolidVolume } from '../records';
+import { isSolidVolume, type Units } from '../records';
+import { METRES_PER_UNIT } from '../units';
 import { PLAN_CUT_HEIGHT } from './placement';
 import { isSlabLike, isWallLike } from './volume-roles';
 
@@ -9,7 +10,7 @@ import { isSlabLike, isWallLike } from './volume-roles';
 const MIN_FLOOR_AREA = 4;
 const MIN_STOREY_HEIGHT = 2;
 /** Of two candidates closer than this, in metres, only the one with the greater footprint is a level. */
-const MIN_LEVEL_SPACING = 1.5;
+const MIN_LEVEL_SPACING = 2.1;
 const PROBE_DEPTH = 0.01;
 
 interface LevelCandidate {
@@ -53,8 +54,9 @@ export function listLevels(solid: OptionSolid): number[] {
 }
 
 /** Returns the height of each storey's plan in ascending order. There is always at least one. */
-export function listPlanHeights(solid: OptionSolid, levels: readonly number[]): number[] {
+export function listPlanHeights(solid: OptionSolid, levels: readonly number[], units: Units): number[] {
+  const cutHeight = units === 'ft' ? 4 * METRES_PER_UNIT.ft : PLAN_CUT_HEIGHT;
   const top = solid.getBounds()?.max[2] ?? 0;
-  const heights = levels.map((level) => level + PLAN_CUT_HEIGHT).filter((height) => height < top);
-  return heights.length > 0 ? heights : [PLAN_CUT_HEIGHT];
+  const heights = levels.map((level) => level + cutHeight).filter((height) => height < top);
+  return heights.length > 0 ? heights : [cutHeight];
 }
