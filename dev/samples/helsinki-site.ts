@@ -12,7 +12,7 @@ const KIOSK_SEARCH_RADIUS = 90;
 const MAX_KIOSK_WIDTH = 6;
 const TARGET_AREAS: Record<string, number> = {
   Residential: 7000,
-  Office: 5000,
+  Office: 4000,
   Retail: 2200,
   Amenity: 400,
   Core: 1200,
@@ -47,16 +47,16 @@ const TALL_TOWER = [
   createMass('Core', 'Core', [-32, 10, 0], [8, 10, 57]),
   createMass('Tower', 'Residential', [-24, 2, PODIUM_HEIGHT], [24, 18, 42]),
   createMass('Wing', 'Residential', [18, -26, PODIUM_HEIGHT], [14, 28, 9]),
-  createCut('Terrace', [0, 2, 4], [32, 18, 8]),
+  createCut('Terrace', [14, 2, 4], [18, 18, 8]),
   PAVILION,
 ];
 
 const TERRACES = [
-  createMass('Core', 'Core', [-32, -26, 0], [8, 12, 39]),
-  createMass('Tower', 'Residential', [-24, -26, PODIUM_HEIGHT], [20, 12, 24]),
+  createMass('Core', 'Core', [-32, -26, 0], [8, 12, 45]),
+  createMass('Tower', 'Residential', [-24, -26, PODIUM_HEIGHT], [20, 12, 30]),
   createMass('Middle terrace', 'Residential', [-4, -26, PODIUM_HEIGHT], [18, 12, 18]),
   createMass('Low terrace', 'Residential', [14, -26, PODIUM_HEIGHT], [18, 12, 12]),
-  createMass('Wing', 'Residential', [-32, -14, PODIUM_HEIGHT], [20, 16, 12]),
+  createMass('Wing', 'Residential', [-32, -14, PODIUM_HEIGHT], [20, 16, 21]),
   createCut('Terrace', [-12, 2, 4], [44, 18, 8]),
   createMass('Roof pavilion', 'Amenity', [18, -14, PODIUM_HEIGHT], [14, 16, 4], 4),
 ];

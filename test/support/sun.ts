@@ -13,7 +13,7 @@ import { contextVolumes } from '@basswood/formats/map';
 
 export const HELSINKI: GeoOrigin = { lat: 60.17, lon: 24.944 };
 /** Relative to the project root, where tests and benchmarks run. */
-export const HELSINKI_MAP_PATH = 'packages/server/map-data/helsinki-centre.geojson';
+const HELSINKI_MAP_PATH = 'packages/server/map-data/helsinki-centre.geojson';
 
 export function readHelsinkiContext(origin: GeoOrigin, radius: number): Volume[] {
   return contextVolumes(JSON.parse(readFileSync(HELSINKI_MAP_PATH, 'utf8')), origin, radius);

@@ -78,6 +78,13 @@ describe('footprints', () => {
     expect(contextVolumes({ type: 'MultiPolygon', coordinates }, TEST_ORIGIN, 100)).toHaveLength(2);
   });
 
+  test('coordinates may be written as text', () => {
+    const coordinates = [toGeoRing(createRectangle(0, 0, 10, 10)).map((point) => point.map(String))];
+    expect(readVolumes({ geometry: { type: 'Polygon', coordinates } })).toEqual(
+      readVolumes(createSquareFeature(0)),
+    );
+  });
+
   test('a building is kept when any of it is within the radius', () => {
     expect(readVolumes(createSquareFeature(199), createSquareFeature(-211))).toHaveLength(1);
   });

@@ -52,7 +52,7 @@ export const LIT_FRAGMENT_DECLARATIONS = /* glsl */ `
   vec3 getLightFactor() {
     #if NUM_DIR_LIGHTS > 0
       float incidence = dot(normalize(mat3(viewMatrix) * vWorldNormal), directionalLights[0].direction);
-      float exposure = smoothstep(0.0, 0.12, incidence) * getCascadedShadow();
+      float exposure = smoothstep(0.0, 0.03, incidence) * getCascadedShadow();
       return 1.0 - directionalLights[0].color * (1.0 - exposure);
     #else
       return vec3(1.0);

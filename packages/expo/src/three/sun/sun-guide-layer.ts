@@ -48,10 +48,10 @@ function listHorizonSegments(day: SunDay, region: StudyRegion): number[] {
 /** Draws the horizon, the sun's path with a dot for each hour, and the outlines of the sun areas. */
 export function createSunGuideLayer(getGuides: () => SunGuides): ViewportLayer {
   const horizon = createWideLines({ color: COLORS.muted, width: 1 });
-  const hiddenPath = createWideLines({ color: COLORS.amber, width: 2, opacity: 0.6, depthTest: false });
+  const hiddenPath = createWideLines({ color: COLORS.amber, width: 2, depthTest: false });
   const path = createCasedLines({ color: COLORS.amber, width: 3 });
   const hourDots = createPointMarks({ color: COLORS.card, diameter: 9 });
-  const horizonDots = createPointMarks({ color: COLORS.amber, diameter: 14 });
+  const horizonDots = createPointMarks({ color: COLORS.amber, diameter: 14, depthTest: false });
   const areaOutlines = createCasedLines({ color: COLORS.card, width: 2.5 });
   const parts = [horizon, hiddenPath, path, hourDots, horizonDots, areaOutlines];
   const object = new Group().add(...parts.map((part) => part.object));

@@ -10,7 +10,8 @@ import type { BuildingTags, Footprint, MapShape, SkippedFeature } from './types'
 /** Stored ids depend on this value. */
 const SHAPE_ID_NAMESPACE = '7c0b5d0e-3f52-4b7a-9c51-6f1d2a8e4b90';
 
-const polygonSchema = z.array(z.array(z.tuple([z.number(), z.number()], z.unknown())));
+const degreesSchema = z.number().or(z.string().trim().min(1).pipe(z.coerce.number()));
+const polygonSchema = z.array(z.array(z.tuple([degreesSchema, degreesSchema], z.unknown())));
 const featureSchema = z.object({
   properties: z.record(z.string(), z.unknown()).catch({}),
   geometry: z.unknown(),
