@@ -43,20 +43,17 @@ function PhoneControls({ hasDock, isWalking }: { hasDock: boolean; isWalking: bo
           <Compass />
         </View>
       )}
-      <View
-        pointerEvents="box-none"
-        className={clsx('absolute inset-x-0 bottom-0 gap-2', !isStacked && 'flex-row items-end')}
-      >
-        <View pointerEvents="box-none" className={clsx('items-start gap-2', !isStacked && 'flex-1')}>
-          {isWalking && <WalkStick />}
-          <MapCredit />
-        </View>
+      <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0 items-start gap-2">
+        {isWalking && <WalkStick />}
+        <MapCredit />
         {hasDock && (
-          <View pointerEvents="box-none" className="w-full max-w-form self-center">
+          <View
+            pointerEvents="box-none"
+            className={clsx('w-full self-center', isStacked ? 'max-w-form' : 'pr-14')}
+          >
             <ToolDock />
           </View>
         )}
-        {!isStacked && <View pointerEvents="none" className="flex-1" />}
       </View>
     </>
   );

@@ -1,5 +1,4 @@
 import type { ViewProjection } from '@basswood/core/camera';
-import { point3Schema } from '@basswood/core/records';
 import type { ToolPointer } from '@basswood/core/tools';
 import { getToolController } from '~/features/tools/tool-controller';
 import { getPaneOptionId } from '~/store/editor-store';
@@ -50,8 +49,7 @@ export function createPrimaryPointer(
   }
 
   function shareCursor(sample: PointerSample): void {
-    const cursor = point3Schema.safeParse(pickSurface(sample).point);
-    session.client.updatePresence({ cursor: cursor.data ?? null });
+    session.client.updatePresence({ cursor: pickSurface(sample).point });
   }
 
   function handleTap(sample: PointerSample): void {

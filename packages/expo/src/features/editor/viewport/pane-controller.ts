@@ -2,10 +2,10 @@ import { createViewProjection, type ViewProjection, type ViewSize } from '@bassw
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { PixelRatio } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import { getPaneOptionId, type PaneRole } from '~/store/editor-store';
+import type { PaneRole } from '~/store/editor-store';
 import { createCameraUpdater } from '~/three/camera/render-camera';
 import { createStage, type Stage } from '~/three/stage';
-import { getFrameContent } from '../session/frame-content';
+import { advanceFrameContent } from '../session/frame-content';
 import { createFrameThrottle } from '../session/frame-throttle';
 import type { EditorFeature, EditorSession } from '../session/types';
 
@@ -46,19 +46,12 @@ export function createPaneController(
     return createViewProjection(session.camera.getPose(), size, session.camera.getInsets());
   }
 
-  function advanceEvaluation(): number {
-    const deadline = performance.now() + EVALUATION_BUDGET_MS;
-    const solid = session.solids.getSolid(getPaneOptionId(session.store.getState(), role));
-    return solid.advanceEvaluation(() => performance.now() > deadline);
-  }
-
   function drawFrame(): void {
     const { stage } = store.getState();
     if (!stage || stage.renderer.xr.isPresenting || size.width === 0 || size.height === 0) return;
-    const progress = advanceEvaluation();
+    const { content, progress } = advanceFrameContent(session, role, EVALUATION_BUDGET_MS);
     if (progress < 1) frameThrottle.request();
 
-    const content = getFrameContent(session, role, progress === 1);
     const view = getView();
     stage.setSize(size, PixelRatio.get());
     stage.renderFrame({

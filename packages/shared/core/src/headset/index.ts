@@ -1,0 +1,2 @@
+export * from './palette-layout';
+export * from './room-placement';
