@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { describeError, waitForShutdownSignal } from '@basswood/server';
 import { ROOT_DIRECTORY } from '../scripts/directories';
@@ -11,16 +10,12 @@ import { TEST_LOGINS } from './test-logins';
 
 const API_PORT = Number(process.env.PORT || 3000);
 const APP_PORT = process.env.APP_PORT || '8081';
+/** Anyone who can reach the stand-in identity provider can sign in, so the network is opt-in. */
+const HOST = process.env.LAN_ADDRESS || '127.0.0.1';
 
-function findLanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
-  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
-}
-
-function printInstructions(lanAddress: string, apiUrl: string): void {
+function printInstructions(apiUrl: string): void {
   console.log(`
-Basswood       http://localhost:${APP_PORT}
-On a phone     http://${lanAddress}:${APP_PORT}
+Basswood       http://${process.env.LAN_ADDRESS || 'localhost'}:${APP_PORT}
 API            ${apiUrl}
 
 Test logins (sign-in codes appear in this terminal; any other address starts empty):
@@ -30,16 +25,15 @@ ${TEST_LOGINS.map(({ email, role }) => `  ${email.padEnd(22)} ${role}`).join('\n
 
 /** Returns the exit code. */
 async function runDevelopmentServers(): Promise<number> {
-  const lanAddress = process.env.LAN_ADDRESS || findLanAddress();
   const backend = await startDevelopmentBackend({
     databaseUrl: getDatabaseUrl(),
     dataDirectory: join(ROOT_DIRECTORY, '.data'),
     mailer: createInMemoryMailer(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`)),
-    api: { host: '0.0.0.0', port: API_PORT },
-    identityProvider: { host: lanAddress, port: API_PORT + 1 },
+    api: { host: HOST, port: API_PORT },
+    identityProvider: { host: HOST, port: API_PORT + 1 },
   });
-  const apiUrl = `http://${lanAddress}:${backend.port}`;
-  printInstructions(lanAddress, apiUrl);
+  const apiUrl = `http://${HOST}:${backend.port}`;
+  printInstructions(apiUrl);
 
   // On a terminal, Expo reads Ctrl-C as a key and exits; otherwise this process receives the signal.
   const expo = spawnExpo(['start', '--port', APP_PORT], { EXPO_PUBLIC_API_URL: apiUrl });
