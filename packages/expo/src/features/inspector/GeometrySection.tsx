@@ -22,7 +22,7 @@ interface LengthRowProps {
 }
 
 /** A refusal is too long for a third of the row, so it is shown under all of its fields. */
-function LengthRow({ title, fields, isDisabled }: LengthRowProps): ReactElement {
+export function LengthRow({ title, fields, isDisabled }: LengthRowProps): ReactElement {
   const units = useUnits();
   const [refusal, setRefusal] = useState<{ reason: string; valuesKey: string } | null>(null);
   const valuesKey = fields.map(({ value }) => value).join();

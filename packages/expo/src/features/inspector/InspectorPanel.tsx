@@ -10,6 +10,7 @@ import { Panel, PanelSection } from '~/features/editor/panel/Panel';
 import { useCanEdit } from '~/features/editor/session/hooks';
 import { CopyToOptionButton } from '~/features/options/CopyToOptionButton';
 import { useToolController } from '~/features/tools/hooks';
+import { useLayout } from '~/lib/use-layout';
 import { GeometrySection } from './GeometrySection';
 import { ProgramSection } from './ProgramSection';
 import { SolidSection } from './SolidSection';
@@ -84,6 +85,7 @@ function SelectionActions({ isLocked }: { isLocked: boolean }): ReactElement {
 export function InspectorPanel(): ReactElement | null {
   const { commands } = useToolController();
   const canEdit = useCanEdit();
+  const { isWide } = useLayout();
   const selected = useSelectedVolumes();
   const summary = useSelectionSummary();
   if (!summary) return null;
@@ -103,8 +105,10 @@ export function InspectorPanel(): ReactElement | null {
     >
       {/* The key discards half-typed text when the selection changes. */}
       <View key={volumeIds[0]}>
+        {/* A phone's sheet shows one section at a time, and the sizes are already on the pills. */}
+        {!isWide && <ProgramSection volumes={volumes} />}
         {single && <GeometrySection placed={single} isDisabled={isLocked || !canEdit} />}
-        <ProgramSection volumes={volumes} />
+        {isWide && <ProgramSection volumes={volumes} />}
         {single && <SolidSection placed={single} isDisabled={isLocked || !canEdit} />}
         {canEdit && (
           <PanelSection>
