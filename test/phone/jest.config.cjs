@@ -21,6 +21,7 @@ const UNTRANSPILED_PACKAGES = [
   'tinyqueue',
   'uuid',
   'clipper2-ts',
+  'image-meta',
 ];
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
@@ -40,6 +41,7 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     transform: {
       ...preset.transform,
       [SOURCE_PATTERN]: [transformer, { ...babelOptions, configFile, plugins }],
+      '\\.mjs$': [transformer, { ...babelOptions, configFile }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

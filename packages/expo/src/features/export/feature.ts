@@ -1,3 +1,4 @@
 import type { EditorFeature } from '~/features/editor/session/types';
+import { ExportPanel } from './ExportPanel';
 
-export const exportFeature: EditorFeature = {};
+export const exportFeature: EditorFeature = { panels: { export: ExportPanel } };

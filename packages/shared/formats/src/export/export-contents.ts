@@ -56,7 +56,7 @@ export function* collectExportContents(
   document: SceneDocument,
   optionId: string,
   settings: ExportSettings,
-): Task<ExportContents> {
+): Task<ExportContents & { failedVolumeCount: number }> {
   const optionName = document.options.get(optionId)!.name;
   const strokes = settings.hasStrokes ? listOptionStrokes(document, optionId) : [];
   const context = settings.hasContext ? listOptionContext(document, optionId) : [];
@@ -69,6 +69,7 @@ export function* collectExportContents(
     optionName,
     objects: settings.isMerged ? listMergedObjects(solid, optionName).concat(objects) : objects,
     strokes,
+    failedVolumeCount: solid.failures.size,
     credit: objects.some(({ volume }) => volume.kind === 'context') ? MAP_CREDIT : undefined,
   };
 }
