@@ -6,6 +6,7 @@ import { createTestVolume } from '../support/buildings';
 import type { SeededScene, TestUser } from '../support/server';
 import { connectClient, createNodeTransport, waitUntilSynced } from '../support/sync-client';
 import { updateVolume } from '../sync/support/edits';
+import { expectAccessible } from './support/accessibility';
 import { enterText, pressControl } from './support/controls';
 import type { EditorDriver } from './support/editor-driver';
 import { expect, test as baseTest } from './support/fixtures';
@@ -136,6 +137,7 @@ test('acceptance check 7: a viewer has no tools, but sees the model and follows 
 
   await viewer.press('People here: 2/24');
   await expect(viewer.getPanel().getByText('Using Wall in Empty')).toBeVisible();
+  await expectAccessible(page);
   await viewer.press('Look at Empty');
   await viewer.closePanel();
   await expectWoodAt(viewer, ROOF_CENTER, false);
