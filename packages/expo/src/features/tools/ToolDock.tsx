@@ -22,9 +22,10 @@ import { useHint } from './dock/use-hint';
 import { useToolFeedback, useToolSettings } from './hooks';
 import { TOOLS } from './tool-catalog';
 
-/** In layout points, each with a gap beside it. */
-const WIDE_DOCK_WIDTH = 728;
-const COMPASS_COLUMN_WIDTH = 72;
+/** In layout points. The two columns include the gap beside them. */
+const WIDE_DOCK_WIDTH = 708;
+const PANEL_COLUMN_WIDTH = SIZES.panelWidth + SIZES.gutter + 10;
+const COMPASS_COLUMN_WIDTH = 82;
 
 function ComponentsButton(): ReactElement {
   const drawerStore = getDrawerStore(useSession());
@@ -55,17 +56,17 @@ function WideDock(): ReactElement {
   const hasTool = useEditorState((state) => state.tool !== null);
   const { width } = useLayout();
   // The dock keeps clear of the panel's column even while no panel is open, so that a selection never moves it.
-  const overlap = WIDE_DOCK_WIDTH / 2 - (width / 2 - SIZES.panelWidth - SIZES.gutter);
+  const overlap = WIDE_DOCK_WIDTH / 2 - (width / 2 - PANEL_COLUMN_WIDTH);
   const maxShift = (width - WIDE_DOCK_WIDTH) / 2 - COMPASS_COLUMN_WIDTH;
   return (
     <View
       pointerEvents="box-none"
       className="gap-2.5"
-      style={{ right: overlap <= maxShift ? Math.max(0, overlap) : 0 }}
+      style={{ width: WIDE_DOCK_WIDTH, right: overlap <= maxShift ? Math.max(0, overlap) : 0 }}
     >
       <ToolOptions />
       <View pointerEvents="box-none" className="h-touch flex-row items-center gap-2">
-        <View pointerEvents="box-none" className="flex-1 flex-row gap-2">
+        <View pointerEvents="box-none" className="min-w-24 flex-1 flex-row gap-2">
           <PrecisionMenu />
           {hasTool && <SnapSwitch />}
         </View>
@@ -136,7 +137,7 @@ function UprightDock(): ReactElement {
 function TurnedDock(): ReactElement {
   return (
     <View pointerEvents="box-none" className="gap-1.5">
-      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-2 pr-14">
+      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-2">
         <View pointerEvents="none" className="shrink rounded-card border border-hairline bg-card px-2 py-1">
           <PhoneHint />
         </View>
