@@ -16,6 +16,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 import { WebSocket } from 'ws';
 import { createSceneHub } from '../../packages/server/src/realtime';
 import { FLOOD_LIMITS, MAX_BACKLOG_BYTES } from '../../packages/server/src/realtime/connection';
+import { MAX_SOCKETS_PER_PARTICIPANT } from '../../packages/server/src/realtime/participants';
 import { createTestVolume } from '../support/buildings';
 import { startTestServer, type TestServer, type TestUser } from '../support/server';
 import { connectClient, createNodeTransport, waitUntilSynced } from '../support/sync-client';
@@ -132,6 +133,15 @@ describe('on the real server', () => {
 
     expect((await hubs[1].readDocument(sceneId)).options.size).toBe(1);
   });
+});
+
+test('one person can open only a few sockets to a scene', async () => {
+  const { ben, addDevice } = await openSimulatedScene();
+  const tabs = [ben];
+
+  while (tabs.length <= MAX_SOCKETS_PER_PARTICIPANT) tabs.push(await addDevice('Ben', 'editor'));
+
+  expect(tabs.filter(({ status }) => status.phase === 'open')).toHaveLength(MAX_SOCKETS_PER_PARTICIPANT);
 });
 
 test('a client that stops reading is dropped before its backlog passes the limit by much', async () => {
