@@ -46,7 +46,7 @@ const WALK_FIELD_OF_VIEW = toRadians(62);
 const MIN_DISTANCE = 0.5;
 const MAX_DISTANCE = 3 * LIMITS.maxDistanceFromOrigin;
 const MIN_FIT_RADIUS = 2;
-const FIT_MARGIN = 1.25;
+const FIT_MARGIN = 1.4;
 const ORBIT_RADIANS_PER_POINT = 0.007;
 const LOOK_RADIANS_PER_POINT = 0.0035;
 
