@@ -66,7 +66,9 @@ function listOperands(volumes: readonly Volume[]): Operand[] {
   return [...operands, ...openings];
 }
 
-/** Returns an option's solid, with nesting, glue and openings, and without components. The caller deletes it. */
+/**
+ * Returns an option's solid, with nesting, glue and openings, and without components. The caller deletes it.
+ */
 export function createManifoldSolid(volumes: readonly Volume[]): Manifold {
   const operands = listOperands(volumes);
   const temporaries = operands.map((operand) => operand.prism);

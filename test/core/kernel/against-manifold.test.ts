@@ -60,7 +60,8 @@ describe('buildings', () => {
   it.each(Object.entries({ ...BUILDINGS, plates: createPlates }))(
     'gives %s a closed mesh of the right volume',
     (name, create) => {
-      // Faces there are up to 0.1 mm out of true. Manifold collapses some of those gaps and films, and we all of them.
+      // Faces there are up to 0.1 mm out of true. Manifold collapses some of those gaps and films, and we all
+      // of them.
       expectManifoldVolume(create(3).volumes, name === 'officeFar32' ? 2e-5 : 1e-6, name);
     },
   );

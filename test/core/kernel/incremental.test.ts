@@ -28,6 +28,7 @@ function expectSameAsFresh(solid: OptionSolid, volumes: Volume[], label?: string
     area: expect.closeTo(area, 3),
     edgeLength: expect.closeTo(edgeLength, 3),
   });
+  expect(solid.failures, label).toEqual(fresh.failures);
   expect(listSurfaceOwners(solid), label).toEqual(listSurfaceOwners(fresh));
 }
 

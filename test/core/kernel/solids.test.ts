@@ -1,5 +1,6 @@
 import { evaluateOption } from '@basswood/core/kernel';
-import { createTransform } from '@basswood/core/math';
+import { createTransform, type Vec3 } from '@basswood/core/math';
+import { COMPONENT_TYPES, getDimensionRange } from '@basswood/core/records';
 import { describe, expect, it } from 'vitest';
 import {
   createOfficeFar,
@@ -169,6 +170,15 @@ describe('components and context', () => {
     expect(new Set(surfaces.map(({ ownerId }) => ownerId))).toEqual(new Set(tables.map(({ id }) => id)));
   });
 
+  it.each(COMPONENT_TYPES)('closes the mesh of a %s at its smallest size', (componentType) => {
+    const size = (['x', 'y', 'z'] as const).map(
+      (axis) => getDimensionRange({ componentType }, axis).min,
+    ) as Vec3;
+    const mesh = evaluateOption([createTestVolume({ id: 'part', componentType, size })]).toVolumeMesh('part');
+    expect(measureMeshVolume(mesh)).toBeGreaterThan(0);
+    expect(countOpenEdges(mesh)).toBe(0);
+  });
+
   it('opens a door through a nested wall', () => {
     expect(evaluateOption([{ ...WALL, nesting: 3 }, DOOR]).measureVolume()).toBeCloseTo(2.4 - 0.378, 9);
   });
@@ -249,11 +259,5 @@ describe('toVolumeMesh', () => {
     expect(listTriangles(evaluateOption([BLOCK, ROOM, PARTITION]).toVolumeMesh('partition'))).toHaveLength(
       12,
     );
-  });
-
-  it('closes the mesh of a component', () => {
-    const mesh = evaluateOption([WALL, DOOR]).toVolumeMesh('door');
-    expect(measureMeshVolume(mesh)).toBeGreaterThan(0.05);
-    expect(countOpenEdges(mesh)).toBe(0);
   });
 });

@@ -160,8 +160,8 @@ class EvaluatedOption implements OptionSolid {
   }
 
   private createSurfaceCache(index: BodyIndex): SurfaceCache {
-    return new SurfaceCache(index, (body: Body) =>
-      this.store.failures.set(body.id, EVALUATION_FAILURE_REASON),
+    return new SurfaceCache(index, (body, error) =>
+      this.store.failures.set(body.id, `${EVALUATION_FAILURE_REASON} (${String(error)})`),
     );
   }
 

@@ -26,7 +26,8 @@ export const RELATIVE_ROUNDING_ERROR = 1e-14;
 
 /**
  * Returns the factor for the scaled tolerances of a volume at `world`. It doubles with the distance from the
- * origin, as the spacing of float32 numbers does, so faces that were flush before such a round trip still are.
+ * origin, as the spacing of float32 numbers does, so faces that were flush before such a round trip still
+ * are.
  */
 export function getToleranceScale(world: Transform): number {
   const distance = Math.max(world[12], -world[12], world[13], -world[13], world[14], -world[14]);

@@ -13,7 +13,10 @@ export interface PlacedVolume {
   bounds: Bounds;
 }
 
-/** `body` takes the volume's color; `trim` is a frame, leg or pillow; `glass` is translucent and casts no shade. */
+/**
+ * `body` takes the volume's color; `trim` is a frame, leg or pillow; `glass` is translucent and casts no
+ * shade.
+ */
 export type Finish = 'body' | 'trim' | 'glass';
 
 /** One prism of a component: `profile` swept from 0 to `height`, placed in the component's local frame. */
@@ -35,7 +38,9 @@ export interface DisplayChunk {
   positions: Float32Array;
   normals: Float32Array;
   indices: Uint16Array | Uint32Array;
-  /** The vertex count of each convex polygon. Its vertices are consecutive, counter-clockwise from outside. */
+  /**
+   * The vertex count of each convex polygon. Its vertices are consecutive, counter-clockwise from outside.
+   */
   polygonSizes: Uint16Array;
   /** Two points per visible edge: no triangle diagonals and no seams between flush volumes. */
   edges: Float32Array;
@@ -108,11 +113,13 @@ export interface OptionSolid {
 
   apply(patch: SolidPatch): void;
   /**
-   * Evaluates pending surfaces until `shouldYield` returns true, and returns the fraction done, from 0 to 1. A
-   * small edit is always finished in one call, so that a drag never lags.
+   * Evaluates pending surfaces until `shouldYield` returns true, and returns the fraction done, from 0 to 1.
+   * A small edit is always finished in one call, so that a drag never lags.
    */
   advanceEvaluation(shouldYield: () => boolean): number;
-  /** Evaluates nothing. Returns what is ready of a first evaluation, and after that the last complete display. */
+  /**
+   * Evaluates nothing. Returns what is ready of a first evaluation, and after that the last complete display.
+   */
   getReadyDisplay(): SolidDisplay;
   /** Brings triangles, normals, owners and edges up to date. */
   display(): SolidDisplay;
@@ -122,7 +129,10 @@ export interface OptionSolid {
   /** Returns the volumes that are glued directly to `hostId`. */
   listGluedVolumes(hostId: string): PlacedVolume[];
   findVolumesInBounds(bounds: Bounds): PlacedVolume[];
-  /** Returns the old and new bounds of everything changed after `version`, or null when that is no longer known. */
+  /**
+   * Returns the old and new bounds of everything changed after `version`, or null when that is no longer
+   * known.
+   */
   listChangedBounds(version: number): Bounds[] | null;
   /** Returns the bounds of the add volumes and components, or null when there are none. */
   getBounds(): Bounds | null;
@@ -131,8 +141,8 @@ export interface OptionSolid {
   containsPoint(point: Vec3): boolean;
   findSnapFeatures(center: Vec3, radius: number, filter?: QueryFilter): SnapFeatures;
   /**
-   * Fills of the `solid` layer are disjoint, and those of one volume are consecutive. A plane that lies on a face
-   * cuts just on the side that its normal points to.
+   * Fills of the `solid` layer are disjoint, and those of one volume are consecutive. A plane that lies on a
+   * face cuts just on the side that its normal points to.
    */
   slice(plane: Plane, filter?: Pick<QueryFilter, 'excludeIds'>): SliceFill[];
   /** In m³, without components and context. */
@@ -148,7 +158,9 @@ export interface OptionSolid {
 /** The evaluated solid of each option, with its context, kept in step with the document. */
 export interface OptionSolids {
   getSolid(optionId: string): OptionSolid;
-  /** Shows `patch` on top of the document, in place of the option's previous preview. Null ends the preview. */
+  /**
+   * Shows `patch` on top of the document, in place of the option's previous preview. Null ends the preview.
+   */
   setPreview(optionId: string, patch: SolidPatch | null): void;
   /** Called after any solid changes, on each step of a drag too. */
   subscribe(listener: () => void): () => void;

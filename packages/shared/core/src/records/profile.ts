@@ -23,7 +23,9 @@ function isRedundant(previous: Vec2, point: Vec2, next: Vec2): boolean {
   return Math.abs(inX * outY - inY * outX) <= COLLINEAR_TOLERANCE * longerSide;
 }
 
-/** Returns the indices of the points of `ring` that are neither repeated, collinear nor the tip of a spike. */
+/**
+ * Returns the indices of the points of `ring` that are neither repeated, collinear nor the tip of a spike.
+ */
 export function listCornerIndices(ring: readonly Vec2[]): number[] {
   const indices: number[] = [];
   const getFromEnd = (offset: number) => ring[indices[indices.length - offset]];
@@ -49,7 +51,8 @@ function listRingEdges(ring: Ring): RingEdge[] {
   return ring.map((start, index) => {
     const end = ring[(index + 1) % ring.length];
     const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
-    // Probing one edge of each ring is enough to find a hole that lies outside the profile or in another hole.
+    // Probing one edge of each ring is enough to find a hole that lies outside the profile or in another
+    // hole.
     return { start, end, length, minX: Math.min(start[0], end[0]), touches: index === 0 ? [0] : [] };
   });
 }

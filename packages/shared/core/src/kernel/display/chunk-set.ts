@@ -7,7 +7,10 @@ const LAYERS: readonly DisplayLayer[] = ['solid', 'component', 'glass', 'context
 const MIN_TILES_PER_CHUNK = 64;
 /** How many chunks of a layer may be less than half full. */
 const MAX_SMALL_CHUNKS = 3;
-/** A surface's polygons and edges, its share of a cell and of a chunk's buffers. Measured on the test buildings. */
+/**
+ * A surface's polygons and edges, its share of a cell and of a chunk's buffers. Measured on the test
+ * buildings.
+ */
 const BYTES_PER_SURFACE = 1300;
 
 interface TileGroup {
@@ -31,8 +34,8 @@ function getChunk(tiles: Tile[]): DisplayChunk {
 }
 
 /**
- * Groups tiles into few chunks. New tiles always start a chunk of their own, so each step of a drag replaces only
- * the small chunk that the step before made. Small chunks that outlive their drag are merged.
+ * Groups tiles into few chunks. New tiles always start a chunk of their own, so each step of a drag replaces
+ * only the small chunk that the step before made. Small chunks that outlive their drag are merged.
  */
 export class ChunkSet {
   addedTileCount = 0;

@@ -15,8 +15,8 @@ interface TreeNode<Item> {
 }
 
 /**
- * Splits at the middle of whichever of the six box coordinates varies most. Unlike a split by centers, this also
- * separates a large slab from the small volumes that stand on it, so it does not inflate their branches.
+ * Splits at the middle of whichever of the six box coordinates varies most. Unlike a split by centers, this
+ * also separates a large slab from the small volumes that stand on it, so it does not inflate their branches.
  */
 function partitionItems<Item extends { box: Box }>(items: Item[]): [Item[], Item[]] {
   const stride = Math.ceil(items.length / SPLIT_SAMPLE_COUNT);
@@ -68,7 +68,9 @@ function collectItems<Item>(node: TreeNode<Item>, acceptsBox: (box: Box) => bool
   return items;
 }
 
-/** The search of `collectItems` without its callback: finding neighbors is the kernel's most frequent query. */
+/**
+ * The search of `collectItems` without its callback: finding neighbors is the kernel's most frequent query.
+ */
 function collectOverlapping<Item>(root: TreeNode<Item>, query: Box, items: Item[]): void {
   const { 0: minX, 1: minY, 2: minZ, 3: maxX, 4: maxY, 5: maxZ } = query;
   const stack = [root];

@@ -1,7 +1,10 @@
 import type { Transform } from '../../math';
 import type { Box } from './box';
 
-/** Four numbers for each plane: its outward unit normal and its offset. The inside is `normal · point <= offset`. */
+/**
+ * Four numbers for each plane: its outward unit normal and its offset. The inside is `normal · point <=
+ * offset`.
+ */
 export type PlaneList = number[];
 
 /** Twelve numbers: the center, then three vectors from the center to the middles of three adjacent faces. */
@@ -10,9 +13,9 @@ export type OrientedBox = number[];
 export const IDENTITY: Transform = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
 
 /**
- * Returns the local planes x = 0, y = 0 and z = 0 of `world`: the distances of a world point from them are its
- * local coordinates. This is the true inverse, not the transpose, because a rotation that went through float32
- * is skewed by more than the kernel's tolerances.
+ * Returns the local planes x = 0, y = 0 and z = 0 of `world`: the distances of a world point from them are
+ * its local coordinates. This is the true inverse, not the transpose, because a rotation that went through
+ * float32 is skewed by more than the kernel's tolerances.
  */
 export function createAxisPlanes(world: Transform): PlaneList {
   const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz, 8: zx, 9: zy, 10: zz } = world;

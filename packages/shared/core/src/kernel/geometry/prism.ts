@@ -47,7 +47,9 @@ function measureOutlineBox(outline: Ring, height: number, world: Transform): Box
   return box;
 }
 
-/** A profile swept along local Z and placed in the world. Only its boxes are computed before they are needed. */
+/**
+ * A profile swept along local Z and placed in the world. Only its boxes are computed before they are needed.
+ */
 export class Prism {
   readonly shape: PrismShape;
   readonly world: Transform;

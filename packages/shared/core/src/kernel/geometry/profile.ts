@@ -78,7 +78,9 @@ export function createRectangleProfile(width: number, depth: number): Profile {
   };
 }
 
-/** Returns the sides of `ring` in the given winding. Each keeps the face id that it has in the stored ring. */
+/**
+ * Returns the sides of `ring` in the given winding. Each keeps the face id that it has in the stored ring.
+ */
 function listRingSides(ring: Ring, firstEdgeIndex: number, isCounterClockwise: boolean): ProfileSide[] {
   const isReversed = measureSignedArea(ring) > 0 !== isCounterClockwise;
   const corners = listCornerIndices(ring);
@@ -140,7 +142,8 @@ function tagDiagonals(
     edge.tag = unpaired.get(twinKey)?.tag ?? tagCount++;
     if (!unpaired.delete(twinKey)) unpaired.set(edge.start * coordinates.length + edge.end, edge);
   }
-  // A diagonal that passes through a corner has several shorter twins, so everything on its line shares its tag.
+  // A diagonal that passes through a corner has several shorter twins, so everything on its line shares its
+  // tag.
   for (const { start, end, tag } of unpaired.values()) {
     const isOnLine = (index: number) => Math.abs(measureTurn(coordinates, start, end, index)) < MIN_TURN;
     for (const edge of edges) if (isOnLine(edge.start) && isOnLine(edge.end)) edge.tag = tag;

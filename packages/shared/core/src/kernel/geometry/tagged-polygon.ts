@@ -2,8 +2,8 @@ import type { Vec3 } from '../../math';
 import type { Polygon } from './polygon';
 
 /**
- * A counter-clockwise convex polygon in a plane's (u, v) coordinates, with three numbers for each corner: u, v
- * and the tag of the edge that starts there. The two sides of a split share a tag of zero or more, so inner
+ * A counter-clockwise convex polygon in a plane's (u, v) coordinates, with three numbers for each corner: u,
+ * v and the tag of the edge that starts there. The two sides of a split share a tag of zero or more, so inner
  * edges can later be cancelled by tag, without comparing any coordinates.
  */
 export type TaggedPolygon = number[];
@@ -31,7 +31,10 @@ const outsideBuffer = [NaN];
 const HAS_INSIDE = 1;
 const HAS_OUTSIDE = 2;
 
-/** Fills `distances` for the corners in the first `length` numbers of `polygon`, and returns the sides they are on. */
+/**
+ * Fills `distances` for the corners in the first `length` numbers of `polygon`, and returns the sides they
+ * are on.
+ */
 function measureDistances(
   polygon: TaggedPolygon,
   length: number,
@@ -101,9 +104,9 @@ function splitByDistances(
 }
 
 /**
- * Returns the part of `polygon` inside `lines`, or null when there is none. Otherwise the rest has been appended
- * to `outsideParts`. No part is thinner than `tolerance`. The edges along line n get the tag `firstTag + n`, and
- * are hidden without `firstTag`.
+ * Returns the part of `polygon` inside `lines`, or null when there is none. Otherwise the rest has been
+ * appended to `outsideParts`. No part is thinner than `tolerance`. The edges along line n get the tag
+ * `firstTag + n`, and are hidden without `firstTag`.
  */
 export function clipTaggedPolygon(
   polygon: TaggedPolygon,

@@ -1,7 +1,10 @@
 import { measureSquaredLength, measureTriangleHeight } from './triangle';
 import type { WeldedPolygons } from './weld';
 
-/** The width, in metres, up to which a gap is closed in the first pass: that of a T-junction with rounding error. */
+/**
+ * The width, in metres, up to which a gap is closed in the first pass: that of a T-junction with rounding
+ * error.
+ */
 const FIRST_PASS_WIDTH = 1e-9;
 
 /** An edge of a polygon, linked to the next one round that polygon. */
@@ -19,9 +22,10 @@ function removeElement<Item>(items: Item[], item: Item): void {
 }
 
 /**
- * Closes a mesh like a zip. An edge is open while no edge runs the other way between its ends. Open edges always
- * form closed loops, which here are slits of almost no width: T-junctions, and hairline cracks on noisy input.
- * Each step replaces two consecutive open edges by at most one, so it always ends, and with no open edge.
+ * Closes a mesh like a zip. An edge is open while no edge runs the other way between its ends. Open edges
+ * always form closed loops, which here are slits of almost no width: T-junctions, and hairline cracks on
+ * noisy input. Each step replaces two consecutive open edges by at most one, so it always ends, and with no
+ * open edge.
  */
 class Stitcher {
   readonly firstEdges: HalfEdge[] = [];
@@ -81,7 +85,10 @@ class Stitcher {
     this.pairOrOpen(edge.next);
   }
 
-  /** Closes one gap between an edge into `vertex` and an edge out of it, and queues the vertices that it affects. */
+  /**
+   * Closes one gap between an edge into `vertex` and an edge out of it, and queues the vertices that it
+   * affects.
+   */
   private closeGapAt(vertex: number, maxWidth: number, pending: number[]): void {
     const edges = this.openEdges[vertex];
     for (const incoming of edges) {

@@ -36,7 +36,10 @@ export class Body extends Prism implements PlacedVolume {
     this.toleranceScale = getToleranceScale(world);
   }
 
-  /** Only the base is scaled, so the order of flush volumes of one nesting and operation never depends on `scale`. */
+  /**
+   * Only the base is scaled, so the order of flush volumes of one nesting and operation never depends on
+   * `scale`.
+   */
   getGrowth(scale: number): number {
     return this.growth + (scale - 1) * this.baseGrowth;
   }

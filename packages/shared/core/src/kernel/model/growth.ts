@@ -2,7 +2,9 @@ import { measureSignedArea } from '../../math';
 import { getLineageId, hasOpening, type Volume } from '../../records';
 import { MAX_GROWTH } from '../tolerances';
 
-/** Above every stored nesting: an opening cuts at the highest nesting that it crosses, so it cuts everything. */
+/**
+ * Above every stored nesting: an opening cuts at the highest nesting that it crosses, so it cuts everything.
+ */
 const OPENING_NESTING = 1001;
 
 /** Returns a value in [0, 1) that is the same on every device (FNV-1a with a final mix). */
@@ -14,8 +16,9 @@ function hashText(text: string): number {
 }
 
 /**
- * Returns a value in [0, 1) that orders volumes of one nesting and operation. It decides whose color shows where
- * they are flush: walls and slabs, then typed masses, and the clearly smaller footprint within each group.
+ * Returns a value in [0, 1) that orders volumes of one nesting and operation. It decides whose color shows
+ * where they are flush: walls and slabs, then typed masses, and the clearly smaller footprint within each
+ * group.
  */
 function computePrecedence(volume: Volume): number {
   const { kind, dims, profile } = volume;
@@ -34,8 +37,8 @@ function toGrowth(rank: number): number {
 
 /**
  * Returns how far `volume` is imagined to extend beyond its faces, in metres. A volume that overrides another
- * grows more, so no two faces are ever coplanar, and growth also decides between solid and void. `baseGrowth` is
- * the part that all volumes of one nesting and operation share.
+ * grows more, so no two faces are ever coplanar, and growth also decides between solid and void. `baseGrowth`
+ * is the part that all volumes of one nesting and operation share.
  */
 export function computeGrowth(volume: Volume, isCut: boolean): { growth: number; baseGrowth: number } {
   const nesting = hasOpening(volume) ? OPENING_NESTING : (volume.nesting ?? 0);

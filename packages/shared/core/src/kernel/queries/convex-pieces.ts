@@ -66,7 +66,9 @@ function computeCenter({ faces: [bottom, top] }: ConvexPiece): number[] {
   return center;
 }
 
-/** Either a face of `a` passes through the interior of `b`, or that interior is wholly inside or outside `a`. */
+/**
+ * Either a face of `a` passes through the interior of `b`, or that interior is wholly inside or outside `a`.
+ */
 function doPiecesOverlap(a: ConvexPiece, b: ConvexPiece): boolean {
   if (!doBoxesOverlap(toBox(a.bounds), toBox(b.bounds))) return false;
   const interior = b.planes.map((value, index) => (index % 4 === 3 ? value - FLUSH_TOLERANCE : value));

@@ -24,7 +24,8 @@ interface Crossing extends Interval {
 /** Returns the distances along `ray` that `clip` leaves visible. */
 function getVisibleInterval(ray: Ray, clip: Plane | null | undefined): Interval {
   if (!clip) return { entry: 0, exit: Infinity };
-  // The section is taken just on the hidden side of the plane, so a face that lies in the plane stays visible.
+  // The section is taken just on the hidden side of the plane, so a face that lies in the plane stays
+  // visible.
   const height = measureSignedDistance(clip, ray.origin) - CONTACT_MARGIN;
   const climb = dotVectors(clip.normal, ray.direction);
   if (height > 0) return { entry: climb < 0 ? -height / climb : Infinity, exit: Infinity };
@@ -117,7 +118,10 @@ function identifyFace(body: Body, point: Vec3, normal: Vec3): FaceId {
   return face;
 }
 
-/** Returns the hit where `ray` enters a piece, or leaves it when `isExit`. The point lies on the ungrown plane. */
+/**
+ * Returns the hit where `ray` enters a piece, or leaves it when `isExit`. The point lies on the ungrown
+ * plane.
+ */
 function createFaceHit(ray: Ray, crossing: Crossing, isExit: boolean, material: Body): SolidHit {
   const { body, planes } = crossing;
   const start = isExit ? crossing.exitPlane : crossing.entryPlane;

@@ -18,7 +18,9 @@ import { clipFace } from '../surface/face-clipper';
 import { CLIP_TOLERANCE, FLUSH_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
 import type { SliceFill } from '../types';
 
-/** Against parallel faces the plane counts as moved this far along its normal, so a plane on a face is stable. */
+/**
+ * Against parallel faces the plane counts as moved this far along its normal, so a plane on a face is stable.
+ */
 const PLANE_SHIFT = 4e-6;
 const NEAR_PLANE: Box = [-Infinity, -Infinity, -FLUSH_TOLERANCE, Infinity, Infinity, FLUSH_TOLERANCE];
 

@@ -24,8 +24,9 @@ export interface CellEnvironment {
 }
 
 /**
- * A box in the local frame of an add or cut: the unit that is evaluated, cached and invalidated. A volume with
- * many neighbors is a k-d tree of cells, whose shape depends only on the present volumes and not on past edits.
+ * A box in the local frame of an add or cut: the unit that is evaluated, cached and invalidated. A volume
+ * with many neighbors is a k-d tree of cells, whose shape depends only on the present volumes and not on past
+ * edits.
  */
 export class Cell {
   readonly worldBox: Box;
@@ -46,7 +47,10 @@ export class Cell {
     this.worldBox = worldBox;
   }
 
-  /** Marks the cells that `neighbor` touches as stale. `countChange` is 1 when it was added and -1 when removed. */
+  /**
+   * Marks the cells that `neighbor` touches as stale. `countChange` is 1 when it was added and -1 when
+   * removed.
+   */
   invalidateAround(neighbor: Body, countChange: number): void {
     for (const contact of collectContacts(this.host, this.localBox, neighbor, []))
       this.invalidate(contact, countChange);
@@ -92,26 +96,32 @@ export class Cell {
     return evaluateSolidTile(this.host, this.localBox, this.findContacts(bodies), null);
   }
 
-  /** Gives this cell either an up-to-date tile or new children. Returns its contacts if it had to find them. */
+  /**
+   * Gives this cell either an up-to-date tile or new children. Returns its contacts if it had to find them.
+   */
   private evaluate(environment: CellEnvironment, knownContacts?: Contact[]): Contact[] | undefined {
     const { tile } = this;
     const changes = this.changes?.listEffective(this.host, this.localBox);
     this.changes = null;
-    if (changes?.length === 0) return undefined;
+    if (tile && changes?.length === 0) {
+      // The viewport colors a cut's faces after the add behind them. A new tile makes it do so again.
+      if (this.host.isCut) this.setTile(environment, { ...tile });
+      return undefined;
+    }
 
     this.clear(environment);
     const contacts = knownContacts ?? this.findContacts(environment.findOperands(this.worldBox));
     this.subdivide(contacts);
-    if (!this.children) {
-      this.tile = evaluateSolidTile(
-        this.host,
-        this.localBox,
-        contacts,
-        tile && changes ? { tile, changes } : null,
-      );
-      environment.addTile(this.tile);
-    }
+    const history = tile && changes ? { tile, changes } : null;
+    if (!this.children)
+      this.setTile(environment, evaluateSolidTile(this.host, this.localBox, contacts, history));
     return contacts;
+  }
+
+  private setTile(environment: CellEnvironment, tile: Tile): void {
+    this.clear(environment);
+    this.tile = tile;
+    environment.addTile(tile);
   }
 
   private findContacts(bodies: Body[]): Contact[] {
@@ -131,7 +141,7 @@ export class Cell {
     this.isStale = true;
     if (this.tile) (this.changes ??= new ContactChanges()).record(contact, countChange > 0);
     if (!this.children) return;
-    this.countContact(contact, countChange);
+    this.countContacts([contact], countChange);
     this.children[0].invalidate(contact, countChange);
     this.children[1].invalidate(contact, countChange);
   }
@@ -140,14 +150,21 @@ export class Cell {
     return this.localBox[axis] + (this.localBox[axis + 3] - this.localBox[axis]) * SPLIT_FRACTION;
   }
 
-  private countContact({ box }: Contact, countChange: number): void {
+  private countContacts(contacts: Contact[], countChange: number): void {
     for (let axis = 0; axis < 3; axis++) {
+      if (this.localBox[axis + 3] - this.localBox[axis] <= MIN_SPLIT_LENGTH) continue;
       const position = this.getSplitPosition(axis);
-      if (box[axis] > position || box[axis + 3] < position) this.separableCounts[axis] += countChange;
+      for (let index = 0; index < contacts.length; index++) {
+        const { box } = contacts[index];
+        if (box[axis] > position || box[axis + 3] < position) this.separableCounts[axis] += countChange;
+      }
     }
   }
 
-  /** Returns the longest axis that is worth splitting. Large neighbors reach both halves, so they cause no split. */
+  /**
+   * Returns the longest axis that is worth splitting. Large neighbors reach both halves, so they cause no
+   * split.
+   */
   private chooseSplitAxis(): number {
     let splitAxis = NO_AXIS;
     let maxLength = MIN_SPLIT_LENGTH;
@@ -163,7 +180,7 @@ export class Cell {
   private subdivide(contacts: Contact[]): void {
     if (contacts.length <= MAX_SEPARABLE_CONTACTS) return;
     this.separableCounts.fill(0);
-    for (let index = 0; index < contacts.length; index++) this.countContact(contacts[index], 1);
+    this.countContacts(contacts, 1);
     this.splitAxis = this.chooseSplitAxis();
     if (this.splitAxis === NO_AXIS) return;
     const lowBox = this.localBox.slice();

@@ -7,10 +7,12 @@ const MAX_CHANGE_COUNT = 24;
 /** Planes that differ by less than this, in metres, differ by rounding only. */
 const ROUNDING_TOLERANCE = 1e-11;
 
-function areEquivalent(host: Body, a: LocalContact, b: LocalContact): boolean {
-  // A cut's faces are styled after the add behind them, so they must be replaced whenever that add is.
-  if (host.isCut && a.body.isAdd ? a.body !== b.body : a.body.id !== b.body.id) return false;
-  if (a.body.growth !== b.body.growth || a.planes.length !== b.planes.length) return false;
+function areEquivalent(a: LocalContact, b: LocalContact): boolean {
+  const isSameVolume =
+    a.body.id === b.body.id &&
+    a.body.growth === b.body.growth &&
+    a.body.toleranceScale === b.body.toleranceScale;
+  if (!isSameVolume || a.planes.length !== b.planes.length) return false;
   return a.planes.every((value, index) => Math.abs(value - b.planes[index]) < ROUNDING_TOLERANCE);
 }
 
@@ -25,14 +27,15 @@ export class ContactChanges {
   }
 
   /**
-   * Returns the changes that can be seen from within `localBox`, or null when there were too many to keep. A slab
-   * that slides under a column is the same plane to that column before and after, so the two changes cancel.
+   * Returns the changes that can be seen from within `localBox`, or null when there were too many to keep. A
+   * slab that slides under a column is the same plane to that column before and after, so the two changes
+   * cancel.
    */
   listEffective(host: Body, localBox: Box): LocalContact[] | null {
     if (this.count > MAX_CHANGE_COUNT) return null;
     const removed = localizeContacts(this.removed, host.world, localBox);
     const added = localizeContacts(this.added, host.world, localBox).filter((contact) => {
-      const index = removed.findIndex((other) => areEquivalent(host, contact, other));
+      const index = removed.findIndex((other) => areEquivalent(contact, other));
       if (index >= 0) removed.splice(index, 1);
       return index < 0;
     });

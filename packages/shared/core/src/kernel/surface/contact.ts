@@ -19,8 +19,13 @@ export interface Contact {
 export interface LocalContact {
   body: Body;
   box: Box;
-  /** In the host's local frame, and only those that cross the cell: to a column, the slab under it is one plane. */
+  /**
+   * In the host's local frame, and only those that cross the cell: to a column, the slab under it is one
+   * plane.
+   */
   planes: PlaneList;
+  /** Whether the piece is exactly its `box`. */
+  isAligned: boolean;
 }
 
 /** Appends to `contacts` the pieces of `body` that reach `localBox` of `host`. */
@@ -35,7 +40,9 @@ export function collectContacts(host: Body, localBox: Box, body: Body, contacts:
   return contacts;
 }
 
-/** Most neighbors are boxes parallel to the host, whose planes need no arithmetic. Returns null for any other. */
+/**
+ * Most neighbors are boxes parallel to the host, whose planes need no arithmetic. Returns null for any other.
+ */
 function listAlignedPlanes({ box, piece }: Contact, cellBox: Box): PlaneList | null {
   const { 0: minX, 1: minY, 2: minZ, 3: maxX, 4: maxY, 5: maxZ } = box;
   if (piece.volume < (maxX - minX) * (maxY - minY) * (maxZ - minZ) * MIN_FILL_RATIO) return null;
@@ -71,14 +78,17 @@ function transformPlanes(planes: PlaneList, world: Transform, cellBox: Box): Pla
   return localPlanes;
 }
 
-/** Moves `contacts` into the frame `world` and reduces them to `cellBox`, once for all the faces in that cell. */
+/**
+ * Moves `contacts` into the frame `world` and reduces them to `cellBox`, once for all the faces in that cell.
+ */
 export function localizeContacts(contacts: Contact[], world: Transform, cellBox: Box): LocalContact[] {
   const localContacts: LocalContact[] = [];
   for (let index = 0; index < contacts.length; index++) {
     const contact = contacts[index];
-    const planes =
-      listAlignedPlanes(contact, cellBox) ?? transformPlanes(contact.piece.planes, world, cellBox);
-    if (planes) localContacts.push({ body: contact.body, box: contact.box, planes });
+    const alignedPlanes = listAlignedPlanes(contact, cellBox);
+    const planes = alignedPlanes ?? transformPlanes(contact.piece.planes, world, cellBox);
+    if (planes)
+      localContacts.push({ body: contact.body, box: contact.box, planes, isAligned: alignedPlanes !== null });
   }
   return localContacts;
 }

@@ -1,7 +1,7 @@
 import { sumMagnitudes } from '../geometry/frame';
 import type { LineList } from '../geometry/tagged-polygon';
 import { outranks, type Body } from '../model/body';
-import { CLIP_TOLERANCE, PARALLEL_TOLERANCE, RELATIVE_ROUNDING_ERROR } from '../tolerances';
+import { CLIP_TOLERANCE, CONTACT_MARGIN, PARALLEL_TOLERANCE, RELATIVE_ROUNDING_ERROR } from '../tolerances';
 import type { LocalContact } from './contact';
 import { createRectangle, projectBox, type Face, type Rectangle } from './face';
 
@@ -32,7 +32,8 @@ function measureReach({ box }: Body): number {
 function measureGrowthShift(host: Body, other: Body, isSameDirection: boolean): number {
   const scale = host.toleranceScale > other.toleranceScale ? host.toleranceScale : other.toleranceScale;
   if (!isSameDirection) return -(host.getGrowth(scale) + other.getGrowth(scale));
-  // Seen from `other` the lead is the exact opposite. It is never lost in rounding, so one face alone survives.
+  // Seen from `other` the lead is the exact opposite. It is never lost in rounding, so one face alone
+  // survives.
   const lead = host.getGrowth(scale) - other.getGrowth(scale);
   if (lead > SAFE_GROWTH_LEAD || lead < -SAFE_GROWTH_LEAD) return lead;
   const size = Math.max(Math.abs(lead), RELATIVE_ROUNDING_ERROR * (measureReach(host) + measureReach(other)));
@@ -55,7 +56,7 @@ function listCoverLines(
     // The distance from the plane to the point (u, v) of the face is a·u + b·v + c.
     const a = side ? x * side.directionX + y * side.directionY : x;
     const b = side ? z : y;
-    let c = (side ? x * side.x + y * side.y : z * face.z) - planes[index + 3];
+    let c = (side ? x * side.x + y * side.y : z * face.position) - planes[index + 3];
     const squaredSlope = a * a + b * b;
     if (squaredSlope < MAX_PARALLEL_SQUARED_SLOPE) {
       const alignment = side ? x * side.directionY - y * side.directionX : z * face.normalZ;
@@ -70,6 +71,32 @@ function listCoverLines(
   return lines ?? NO_LINES;
 }
 
+/**
+ * As `listCoverLines`, for the common case of a box that is square to the face and spans `rectangle` on it.
+ */
+function listAlignedCoverLines(
+  host: Body,
+  face: Face,
+  { body, box }: LocalContact,
+  rectangle: Rectangle,
+  tolerance: number,
+): LineList | null {
+  const boxSide = face.boxSide!;
+  const { position } = face;
+  const beyondFront = boxSide < 3 ? box[boxSide] - position : position - box[boxSide];
+  if (beyondFront > -CONTACT_MARGIN && beyondFront + measureGrowthShift(host, body, true) > 0) return null;
+  const beyondBack = boxSide < 3 ? position - box[boxSide + 3] : box[boxSide - 3] - position;
+  if (beyondBack > 0 && beyondBack + measureGrowthShift(host, body, false) > 0) return null;
+
+  const { minU, minV, maxU, maxV } = rectangle;
+  let lines: LineList | undefined;
+  if (minV - face.minV > tolerance) (lines ??= []).push(0, -1, minV);
+  if (face.maxV - maxV > tolerance) (lines ??= []).push(0, 1, -maxV);
+  if (minU - face.minU > tolerance) (lines ??= []).push(-1, 0, minU);
+  if (face.maxU - maxU > tolerance) (lines ??= []).push(1, 0, -maxU);
+  return lines ?? NO_LINES;
+}
+
 /** `contacts` are sorted by rank, highest first, and so is the result. */
 export function listCovers(host: Body, face: Face, contacts: LocalContact[]): Cover[] {
   const tolerance = CLIP_TOLERANCE * host.toleranceScale;
@@ -77,10 +104,14 @@ export function listCovers(host: Body, face: Face, contacts: LocalContact[]): Co
   for (let index = 0; index < contacts.length; index++) {
     const contact = contacts[index];
     if (!projectBox(face, contact.box, -tolerance, scratchRectangle)) continue;
-    const lines = listCoverLines(host, face, contact, tolerance);
+    const lines =
+      contact.isAligned && face.boxSide !== null
+        ? listAlignedCoverLines(host, face, contact, scratchRectangle, tolerance)
+        : listCoverLines(host, face, contact, tolerance);
     if (!lines) continue;
     const { body } = contact;
-    // The face is a surface where its volume overrides the opposite state: an add in a void, or a cut in an add.
+    // The face is a surface where its volume overrides the opposite state: an add in a void, or a cut in an
+    // add.
     const isSurface = body.isCut !== host.isCut && outranks(host, body);
     const add = host.isCut ? body : host;
     const { minU, minV, maxU, maxV } = scratchRectangle;

@@ -3,7 +3,9 @@ import type { Body } from '../model/body';
 import { CLIP_TOLERANCE } from '../tolerances';
 import type { Cover } from './cover';
 
-/** With no more covers than this, trying each on a polygon is quicker than first selecting the relevant ones. */
+/**
+ * With no more covers than this, trying each on a polygon is quicker than first selecting the relevant ones.
+ */
 const MAX_UNSELECTED_COVERS = 2;
 const TOUCH_TOLERANCE = 1e-9;
 
@@ -44,8 +46,9 @@ function classifyOverlap(
 }
 
 /**
- * Appends to `selected` the covers, from `firstIndex` on, that may change a part of `polygon`, and returns the
- * material of the rest. A cover of the whole polygon makes all lower ones irrelevant, which culls buried faces.
+ * Appends to `selected` the covers, from `firstIndex` on, that may change a part of `polygon`, and returns
+ * the material of the rest. A cover of the whole polygon makes all lower ones irrelevant, which culls buried
+ * faces.
  */
 function selectCovers(
   polygon: TaggedPolygon,
@@ -96,7 +99,9 @@ function removeIneffectiveCovers(covers: Cover[], background: Body | null): void
   while (covers.length > 0 && covers[covers.length - 1].material === background) covers.pop();
 }
 
-/** Covers of one material can go in any order. Starting with a large, central one leaves the fewest fragments. */
+/**
+ * Covers of one material can go in any order. Starting with a large, central one leaves the fewest fragments.
+ */
 function promoteCentralCover(covers: Cover[], u: number, v: number): void {
   const first = covers[0];
   let bestIndex = 0;
@@ -152,8 +157,9 @@ function clipFragment(
 }
 
 /**
- * Returns the parts of `polygons`, on a face of `host`, that have a material, or null when there are none. The
- * first of `covers` that contains a point gives its material. Consumes `covers`. New edges get tags from `tagCount` on.
+ * Returns the parts of `polygons`, on a face of `host`, that have a material, or null when there are none.
+ * The first of `covers` that contains a point gives its material. Consumes `covers`. New edges get tags from
+ * `tagCount` on.
  */
 export function clipFace(
   host: Body,

@@ -22,15 +22,17 @@ export interface Rectangle {
 }
 
 /**
- * The part of one face of a prism that lies in a cell. On a cap, (u, v) are the local x and y. On a side, u runs
- * along the side and v is the local z.
+ * The part of one face of a prism that lies in a cell. On a cap, (u, v) are the local x and y. On a side, u
+ * runs along the side and v is the local z.
  */
 export interface Face extends Rectangle {
   id: FaceId;
   /** Null for a cap. */
   side: ProfileSide | null;
-  /** The local z of a cap. */
-  z: number;
+  /** The index, in a local `Box`, of the box's face that looks the same way. Null for a skew side. */
+  boxSide: number | null;
+  /** The face's own coordinate along the axis of `boxSide`: for a cap, its local z. */
+  position: number;
   /** The local z of the prism's outward normal: 1 on top, -1 on the bottom and 0 on a side. */
   normalZ: number;
   polygons: TaggedPolygon[];
@@ -45,13 +47,34 @@ function clipPartToBox(part: ConvexPart, box: Box): TaggedPolygon | null {
   if (part.maxX > box[3]) lines.push(1, 0, -box[3]);
   if (part.minY < box[1]) lines.push(0, -1, box[1]);
   if (part.maxY > box[4]) lines.push(0, 1, -box[4]);
-  return clipTaggedPolygon(part.polygon, lines, CLIP_TOLERANCE);
+  return lines.length > 0 ? clipTaggedPolygon(part.polygon, lines, CLIP_TOLERANCE) : part.polygon;
+}
+
+function createCap(
+  isTop: boolean,
+  prismBox: Box,
+  box: Box,
+  polygons: TaggedPolygon[],
+  tagCount: number,
+): Face {
+  return {
+    id: isTop ? 'z+' : 'z-',
+    side: null,
+    boxSide: isTop ? 5 : 2,
+    position: isTop ? prismBox[5] : 0,
+    normalZ: isTop ? 1 : -1,
+    minU: Math.max(box[0], prismBox[0]),
+    minV: Math.max(box[1], prismBox[1]),
+    maxU: Math.min(box[3], prismBox[3]),
+    maxV: Math.min(box[4], prismBox[4]),
+    polygons,
+    tagCount,
+  };
 }
 
 function collectCaps({ localBox }: Prism, { parts, tagCount }: Profile, box: Box, faces: Face[]): void {
-  const height = localBox[5];
   const hasBottom = box[2] <= 0;
-  const hasTop = box[5] >= height;
+  const hasTop = box[5] >= localBox[5];
   if (!hasBottom && !hasTop) return;
   const polygons: TaggedPolygon[] = [];
   for (let index = 0; index < parts.length; index++) {
@@ -59,14 +82,14 @@ function collectCaps({ localBox }: Prism, { parts, tagCount }: Profile, box: Box
     if (polygon) polygons.push(polygon);
   }
   if (polygons.length === 0) return;
-  const minU = Math.max(box[0], localBox[0]);
-  const minV = Math.max(box[1], localBox[1]);
-  const maxU = Math.min(box[3], localBox[3]);
-  const maxV = Math.min(box[4], localBox[4]);
-  if (hasBottom)
-    faces.push({ id: 'z-', side: null, z: 0, normalZ: -1, minU, minV, maxU, maxV, polygons, tagCount });
-  if (hasTop)
-    faces.push({ id: 'z+', side: null, z: height, normalZ: 1, minU, minV, maxU, maxV, polygons, tagCount });
+  if (hasBottom) faces.push(createCap(false, localBox, box, polygons, tagCount));
+  if (hasTop) faces.push(createCap(true, localBox, box, polygons, tagCount));
+}
+
+function findBoxSide({ directionX, directionY }: ProfileSide): number | null {
+  if (directionX === 0) return directionY > 0 ? 3 : 0;
+  if (directionY === 0) return directionX > 0 ? 1 : 4;
+  return null;
 }
 
 function createSideFace(side: ProfileSide, height: number, box: Box, hidesFacets: boolean): Face | null {
@@ -96,10 +119,27 @@ function createSideFace(side: ProfileSide, height: number, box: Box, hidesFacets
     maxU, maxV, maxV < height ? HIDDEN_TAG : OUTLINE_TAG,
     minU, maxV, isStartHidden ? HIDDEN_TAG : OUTLINE_TAG,
   ];
-  return { id: side.face, side, z: 0, normalZ: 0, minU, minV, maxU, maxV, polygons: [polygon], tagCount: 0 };
+  const boxSide = findBoxSide(side);
+  const position = side.directionX === 0 ? side.x : side.y;
+  return {
+    id: side.face,
+    side,
+    boxSide,
+    position,
+    normalZ: 0,
+    minU,
+    minV,
+    maxU,
+    maxV,
+    polygons: [polygon],
+    tagCount: 0,
+  };
 }
 
-/** Returns the faces of `prism` within the local `box`. `hidesFacets` hides the edges between the facets of a curve. */
+/**
+ * Returns the faces of `prism` within the local `box`. `hidesFacets` hides the edges between the facets of a
+ * curve.
+ */
 export function listFacesInBox(prism: Prism, box: Box, hidesFacets: boolean): Face[] {
   const profile = prism.getProfile();
   const faces: Face[] = [];
@@ -116,12 +156,15 @@ export function createRectangle(): Rectangle {
 }
 
 /**
- * Returns whether the local `box` comes within `margin` of `face`; a negative margin asks for an overlap. If it
- * does, `rectangle` is set to what the box spans in the face's plane.
+ * Returns whether the local `box` comes within `margin` of `face`; a negative margin asks for an overlap. If
+ * it does, `rectangle` is set to what the box spans in the face's plane.
  */
 export function projectBox(face: Face, box: Box, margin: number, rectangle: Rectangle): boolean {
-  const { side } = face;
-  if (!side && (box[2] > face.z + CONTACT_MARGIN || box[5] < face.z - CONTACT_MARGIN)) return false;
+  const { side, boxSide, position } = face;
+  if (boxSide !== null) {
+    const axis = boxSide % 3;
+    if (box[axis] - position > CONTACT_MARGIN || position - box[axis + 3] > CONTACT_MARGIN) return false;
+  }
   const minV = box[side ? 2 : 1];
   const maxV = box[side ? 5 : 4];
   if (minV > face.maxV + margin || maxV < face.minV - margin) return false;

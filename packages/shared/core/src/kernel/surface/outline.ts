@@ -19,7 +19,10 @@ export function appendSubsegment(
   target.push(u + deltaU * from, v + deltaV * from, u + deltaU * to, v + deltaV * to);
 }
 
-/** Appends the stretches of an edge, which runs from position `low` to `high`, that none of `intervals` covers. */
+/**
+ * Appends the stretches of an edge, which runs from position `low` to `high`, that none of `intervals`
+ * covers.
+ */
 function appendUncovered(
   outline: SegmentList,
   edges: number[],

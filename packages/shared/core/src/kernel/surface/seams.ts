@@ -1,78 +1,32 @@
-import type { PlaneList } from '../geometry/frame';
 import { sortByRank, type Body } from '../model/body';
-import { CONTACT_MARGIN, FLUSH_TOLERANCE, PARALLEL_TOLERANCE } from '../tolerances';
+import { FLUSH_TOLERANCE } from '../tolerances';
 import type { LocalContact } from './contact';
 import { createRectangle, projectBox, type Face, type Rectangle } from './face';
+import { MIN_PARALLEL_COSINE, projectPlanes } from './flush-contacts';
 import { appendSubsegment, type SegmentList } from './outline';
-
-const MIN_PARALLEL_COSINE = Math.sqrt(1 - PARALLEL_TOLERANCE ** 2);
 
 /** A contact as seen from one face. */
 interface Neighbor {
   body: Body;
   rectangle: Rectangle;
-  /** For each plane: a, b and c of its distance `a·u + b·v + c`, then the cosine between it and the face. */
+  /** From `projectPlanes`. */
   planes: number[];
 }
 
-/** A stretch of an outline segment, in fractions of its length, along which `body` lies just beyond the outline. */
+/**
+ * A stretch of an outline segment, in fractions of its length, along which `body` lies just beyond the
+ * outline.
+ */
 interface Span {
   body: Body;
   from: number;
   to: number;
-  /** Whether `body` is on the side of the face's plane that the host's normal points to, and on the other side. */
+  /**
+   * Whether `body` is on the side of the face's plane that the host's normal points to, and on the other
+   * side.
+   */
   isAbove: boolean;
   isBelow: boolean;
-}
-
-/** Returns whether the nearly parallel plane at `planes[start]` may touch `face`. */
-function isNearFace({ side, z, minU, minV, maxU, maxV }: Face, planes: PlaneList, start: number): boolean {
-  const cornerX = side ? side.x + side.directionX * minU : minU;
-  const cornerY = side ? side.y + side.directionY * minU : minV;
-  const distance =
-    planes[start] * cornerX +
-    planes[start + 1] * cornerY +
-    planes[start + 2] * (side ? minV : z) -
-    planes[start + 3];
-  const maxDistance = CONTACT_MARGIN + PARALLEL_TOLERANCE * (maxU - minU + (maxV - minV));
-  return distance <= maxDistance && distance >= -maxDistance;
-}
-
-/**
- * Returns the contacts that may continue `face` without a crease: those with a face in its plane that makes a
- * surface which looks the same way. Most faces have none, and so have no seams.
- */
-export function listFlushContacts(host: Body, face: Face, contacts: LocalContact[]): LocalContact[] {
-  const { side, normalZ } = face;
-  const flushContacts: LocalContact[] = [];
-  for (let contactIndex = 0; contactIndex < contacts.length; contactIndex++) {
-    const { body, planes } = contacts[contactIndex];
-    const isSameOperation = body.isCut === host.isCut;
-    for (let index = 0; index < planes.length; index += 4) {
-      const cosine = side
-        ? planes[index] * side.directionY - planes[index + 1] * side.directionX
-        : planes[index + 2] * normalZ;
-      if ((isSameOperation ? cosine : -cosine) < MIN_PARALLEL_COSINE) continue;
-      if (!isNearFace(face, planes, index)) continue;
-      flushContacts.push(contacts[contactIndex]);
-      break;
-    }
-  }
-  return flushContacts;
-}
-
-function projectPlanes({ side, z: height, normalZ }: Face, planes: PlaneList): Neighbor['planes'] {
-  const projected = planes.slice();
-  for (let index = 0; index < planes.length; index += 4) {
-    const x = planes[index];
-    const y = planes[index + 1];
-    const z = planes[index + 2];
-    projected[index] = side ? x * side.directionX + y * side.directionY : x;
-    projected[index + 1] = side ? z : y;
-    projected[index + 2] = (side ? x * side.x + y * side.y : z * height) - planes[index + 3];
-    projected[index + 3] = side ? x * side.directionY - y * side.directionX : z * normalZ;
-  }
-  return projected;
 }
 
 function findSpan(

@@ -1,11 +1,12 @@
-import type { Box } from '../geometry/box';
+import { doBoxesOverlap, padBox, type Box } from '../geometry/box';
 import { sortByRank, type Body } from '../model/body';
 import { CONTACT_MARGIN } from '../tolerances';
 import { collectContacts, localizeContacts, type Contact, type LocalContact } from './contact';
 import { listCovers } from './cover';
 import { createRectangle, listFacesInBox, projectBox, type Face } from './face';
 import { clipFace } from './face-clipper';
-import { listFlushContacts, removeSeams } from './seams';
+import { listFlushContacts } from './flush-contacts';
+import { removeSeams } from './seams';
 import { copyFace, createTile, FaceWriter, type Tile } from './tile';
 
 /** A cell's earlier tile, and the contacts that have come or gone since. */
@@ -14,14 +15,18 @@ export interface TileHistory {
   changes: LocalContact[];
 }
 
-/** A contact matters to a face that it covers, and to one that it touches if that face may have seams. */
+/**
+ * A contact matters to a face that it covers or continues, and where it touches both the face and a
+ * continuation.
+ */
 function isFaceAffected(host: Body, face: Face, changes: LocalContact[], contacts: LocalContact[]): boolean {
   const rectangle = createRectangle();
   const touching = changes.filter(({ box }) => projectBox(face, box, CONTACT_MARGIN, rectangle));
   if (touching.length === 0) return false;
-  return (
-    listCovers(host, face, touching).length > 0 ||
-    listFlushContacts(host, face, touching.concat(contacts)).length > 0
+  if (listCovers(host, face, touching).length > 0 || listFlushContacts(host, face, touching).length > 0)
+    return true;
+  return listFlushContacts(host, face, contacts).some((flush) =>
+    touching.some(({ box }) => doBoxesOverlap(padBox(box, CONTACT_MARGIN), flush.box)),
   );
 }
 

@@ -15,7 +15,7 @@ const MAX_UNINTERRUPTED_BODIES = 200;
 /** Keeps the tiles of a solid, and evaluates again only the cells that an edit has touched. */
 export class SurfaceCache implements CellEnvironment {
   private readonly index: BodyIndex;
-  private readonly reportFailure: (body: Body) => void;
+  private readonly reportFailure: (body: Body, error: unknown) => void;
   private readonly chunkSet: ChunkSet;
   private readonly rootCells = new Map<Body, Cell>();
   private readonly uncutTiles = new Map<Body, Tile[]>();
@@ -28,7 +28,7 @@ export class SurfaceCache implements CellEnvironment {
   private hasAdvanced = false;
   private completeDisplay: SolidDisplay = { chunks: [] };
 
-  constructor(index: BodyIndex, reportFailure: (body: Body) => void) {
+  constructor(index: BodyIndex, reportFailure: (body: Body, error: unknown) => void) {
     this.index = index;
     this.reportFailure = reportFailure;
     this.chunkSet = new ChunkSet(index);
@@ -123,7 +123,9 @@ export class SurfaceCache implements CellEnvironment {
     }
   }
 
-  /** Returns whether all of `body` is now up to date. `shouldSkip` receives no cell for a body's uncut parts. */
+  /**
+   * Returns whether all of `body` is now up to date. `shouldSkip` receives no cell for a body's uncut parts.
+   */
   private refreshBody(body: Body, shouldSkip: (cell?: Cell) => boolean): boolean {
     try {
       if (body.isAdd || body.isCut) {
@@ -139,8 +141,8 @@ export class SurfaceCache implements CellEnvironment {
         this.uncutTiles.set(body, tiles);
         for (const tile of tiles) this.addTile(tile);
       }
-    } catch {
-      this.reportFailure(body);
+    } catch (error) {
+      this.reportFailure(body, error);
     }
     return true;
   }

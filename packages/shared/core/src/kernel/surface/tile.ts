@@ -7,8 +7,8 @@ import type { Face } from './face';
 import { traceForwardOutline, type SegmentList } from './outline';
 
 /**
- * The two faces that meet at an edge run along it in opposite directions. Each face keeps only the edges that run
- * with this direction, so every edge is drawn once. No edge of a real model is perpendicular to it.
+ * The two faces that meet at an edge run along it in opposite directions. Each face keeps only the edges that
+ * run with this direction, so every edge is drawn once. No edge of a real model is perpendicular to it.
  */
 export const EDGE_DIRECTION: Vec3 = [0.5377313, 0.3178907, 0.7808919];
 
@@ -17,11 +17,16 @@ export interface Surface extends DisplaySurface {
   normal: Vec3;
   /** Counter-clockwise about `normal`. */
   polygons: Polygon[];
-  /** How many of the tile's edges belong to this surface. The last surface of a face holds all of the face's. */
+  /**
+   * How many of the tile's edges belong to this surface. The last surface of a face holds all of the face's.
+   */
   edgeCount: number;
 }
 
-/** The evaluated surfaces of one cell, or of one layer of a component or context building. Immutable once built. */
+/**
+ * The evaluated surfaces of one cell, or of one layer of a component or context building. Immutable once
+ * built.
+ */
 export interface Tile {
   layer: DisplayLayer;
   surfaces: Surface[];
@@ -60,7 +65,7 @@ export class FaceWriter {
   constructor(tile: Tile, face: Face, prism: Prism, isCut: boolean) {
     this.tile = tile;
     this.face = face;
-    this.frame = face.side ? prism.createSideFrame(face.side) : prism.createLevelFrame(face.z);
+    this.frame = face.side ? prism.createSideFrame(face.side) : prism.createLevelFrame(face.position);
     this.orientation = face.normalZ < 0 === isCut ? 1 : -1;
   }
 

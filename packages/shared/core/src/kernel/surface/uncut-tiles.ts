@@ -27,12 +27,17 @@ function evaluateParts(source: Body | UncutPart[], parts: UncutPart[], ownerId: 
   return tiles;
 }
 
-/** Returns the world-space tiles of a component or context building. Solids that share the body share these. */
+/**
+ * Returns the world-space tiles of a component or context building. Solids that share the body share these.
+ */
 export function getUncutTiles(body: Body): Tile[] {
   return tilesBySource.get(body) ?? evaluateParts(body, body.getUncutParts(), body.id);
 }
 
-/** Returns tiles for display only, which share their polygons and edges with every component of the same shape. */
+/**
+ * Returns tiles for display only, which share their polygons and edges with every component of the same
+ * shape.
+ */
 export function createComponentTiles({ id, volume, world }: Body): Tile[] {
   const shape = getComponentShape(volume);
   return (tilesBySource.get(shape) ?? evaluateParts(shape, shape, id)).map(({ layer, surfaces, edges }) => ({
