@@ -1,5 +1,6 @@
 import { COLORS } from '@basswood/config/tokens';
 import { WebGLRenderer } from 'three';
+import { installFinalizationRegistry } from './finalization-registry';
 
 /** A phone's GL context has no canvas, but three stores its size on one and listens to it for context loss. */
 function createCanvasAdapter(gl: WebGL2RenderingContext): HTMLCanvasElement {
@@ -13,6 +14,7 @@ function createCanvasAdapter(gl: WebGL2RenderingContext): HTMLCanvasElement {
 }
 
 export function createRenderer(gl: WebGL2RenderingContext): WebGLRenderer {
+  installFinalizationRegistry();
   const renderer = new WebGLRenderer({ context: gl, canvas: gl.canvas ?? createCanvasAdapter(gl) });
   renderer.setClearColor(COLORS.paper);
   renderer.shadowMap.enabled = true;

@@ -26,6 +26,8 @@ export function Viewport(): ReactElement {
         return (
           <View
             key={role}
+            // View flattening would re-parent the pane at each flip, which destroys its GL context on Android.
+            collapsable={false}
             aria-hidden={isCovered}
             pointerEvents={isCovered ? 'none' : 'auto'}
             className={clsx(
