@@ -1,9 +1,9 @@
-import { clampValue } from '@basswood/core/math';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { SHORT_SPRING } from '~/components/motion';
 import { useLayout } from '~/lib/use-layout';
 import { useEditorLayout } from '../use-editor-layout';
@@ -22,11 +22,11 @@ export function PanelSheet({ onClose, children }: { onClose(): void; children: R
     visibleHeight.set(withSpring(sheetHeight, { ...SHORT_SPRING, overshootClamping: true }));
   }, [visibleHeight, sheetHeight]);
 
+  // Runs on the UI thread. On the JavaScript thread, `get` would not see a `set` made just before it.
   const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .onChange(({ changeY }) => visibleHeight.set(clampValue(visibleHeight.get() - changeY, 0, fullHeight)))
+    .onChange(({ changeY }) => visibleHeight.set(clamp(visibleHeight.get() - changeY, 0, fullHeight)))
     .onEnd(({ translationY }) => {
-      if (visibleHeight.get() < sheetHeight - DETENT_DISTANCE) return onClose();
+      if (visibleHeight.get() < sheetHeight - DETENT_DISTANCE) return scheduleOnRN(onClose);
       const isExpanded =
         translationY < DETENT_DISTANCE && visibleHeight.get() > sheetHeight + DETENT_DISTANCE;
       visibleHeight.set(withSpring(isExpanded ? fullHeight : sheetHeight, SHORT_SPRING));

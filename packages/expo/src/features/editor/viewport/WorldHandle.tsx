@@ -1,9 +1,9 @@
 import type { ScreenPoint } from '@basswood/core/camera';
 import type { Ray, Vec3 } from '@basswood/core/math';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 import { usePane } from './use-pane';
 import { WorldAnchor } from './WorldAnchor';
 
@@ -19,17 +19,18 @@ interface WorldHandleProps {
 export function WorldHandle({ point, onDrag, onRelease, children }: WorldHandleProps): ReactNode {
   const pane = usePane();
   // The handle moves under the pointer, so positions are derived from window coordinates.
-  const windowToCenter = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const [windowToCenter] = useState(() => createStore<ScreenPoint>(() => ({ x: 0, y: 0 })));
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
       const center = pane.projectPoint(point);
-      if (center) windowToCenter.set({ x: center.x - absoluteX, y: center.y - absoluteY });
+      if (center) windowToCenter.setState({ x: center.x - absoluteX, y: center.y - absoluteY });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
-      const center = { x: absoluteX + windowToCenter.get().x, y: absoluteY + windowToCenter.get().y };
+      const { x, y } = windowToCenter.getState();
+      const center = { x: absoluteX + x, y: absoluteY + y };
       onDrag(pane.getRay(center), center);
     })
     .onEnd(() => onRelease?.());
