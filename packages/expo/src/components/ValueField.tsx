@@ -1,10 +1,11 @@
 import type { Result } from '@basswood/core/records';
 import { clsx } from 'clsx';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View, type KeyboardTypeOptions } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 import { InputWell } from './InputWell';
+import { subscribeToOutsideTouches } from './outside-touch';
 import { Text } from './Text';
 
 /** The numeric keypad of iOS, and so of mobile Safari, has no minus sign and no return key. */
@@ -40,7 +41,7 @@ interface Draft {
   rejection?: { reason: string; currentText: string };
 }
 
-/** A compact field that commits on Enter or blur. Escape discards the typed text. */
+/** A compact field that commits on Enter, blur or a touch elsewhere. Escape discards the typed text. */
 export function ValueField<Value>({
   label,
   text,
@@ -73,8 +74,11 @@ export function ValueField<Value>({
     setDraft({ text: draft.text, rejection: { reason: result.reason, currentText: text } });
   }
 
+  // On a phone, pressing a button does not blur the input, and an unmounted input reports no blur.
+  useEffect(() => (draft && !draft.rejection ? subscribeToOutsideTouches(commitDraft) : undefined));
+
   return (
-    <View className={clsx('gap-1', className)}>
+    <View className={clsx('gap-1', className)} onTouchStart={(event) => event.stopPropagation()}>
       <InputWell
         aria-label={label}
         aria-disabled={isDisabled}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
+import { emitOutsideTouch } from '~/components/outside-touch';
 import { CompareFigures } from '~/features/compare/CompareFigures';
 import { FloatingControls } from './chrome/FloatingControls';
 import { TopBar } from './chrome/TopBar';
@@ -43,7 +44,11 @@ function CompareFooter(): ReactElement | null {
 export function Editor({ onLeave }: { onLeave(): void }): ReactElement {
   useAndroidBack();
   return (
-    <View role="main" className="flex-1 overflow-hidden bg-paper web:select-none">
+    <View
+      role="main"
+      className="flex-1 overflow-hidden bg-paper web:select-none"
+      onTouchStart={emitOutsideTouch}
+    >
       <PageTitle />
       <View className="flex-1">
         <Viewport />
