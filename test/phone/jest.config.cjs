@@ -35,7 +35,11 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     roots: ['<rootDir>/test/phone'],
     modulePaths: ['<rootDir>/packages/expo/node_modules'],
     testEnvironment: '<rootDir>/test/phone/support/environment.mjs',
-    setupFiles: [...preset.setupFiles, '<rootDir>/test/phone/support/native-modules.cjs'],
+    setupFiles: [
+      '<rootDir>/test/phone/support/hermes-globals.cjs',
+      ...preset.setupFiles,
+      '<rootDir>/test/phone/support/native-modules.cjs',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/reset-device.ts'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^~/(.*)$': '<rootDir>/packages/expo/src/$1' },
     transform: {

@@ -1,6 +1,7 @@
 import { createBlock, createCut } from '../core/program/massings';
 import { createUser, expectText, pressControl, selectMenuItem, server } from './support/app';
 import { launchEditor } from './support/editor';
+import { attachGlContexts } from './support/viewport';
 
 async function launchTwoOptions() {
   const user = await createUser();
@@ -25,4 +26,11 @@ test('Compare measures the removed solid', async () => {
   await launchTwoOptions();
   await pressControl('Compare');
   await expectText('−120 m³');
+});
+
+test('each Compare pane draws in its own GL context', async () => {
+  await launchTwoOptions();
+  await pressControl('Compare');
+
+  expect((await attachGlContexts()).length).toBe(2);
 });

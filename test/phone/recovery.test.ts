@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { createUser, expectText, launchApp, pressControl, server } from './support/app';
+import { screen } from '@testing-library/react-native';
+import { changeAppState, createUser, expectText, launchApp, pressControl, server } from './support/app';
 import { expectOpenScene, launchEditor } from './support/editor';
 
 async function openScene() {
@@ -36,11 +35,8 @@ test('the offer can be declined for the list of scenes', async () => {
 });
 
 test('an app that the system ended in the background did not crash', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   await openScene();
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('background');
-  });
+  await changeAppState('background');
   await killAndRelaunch();
 
   await expectText('Join with code');

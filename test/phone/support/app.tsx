@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking, Modal, Platform } from 'react-native';
+import { AppState, Linking, Modal, Platform, type AppStateStatus } from 'react-native';
 import { App } from '~/App';
 import { queryClient } from '~/lib/query-client';
 import { setCredentials } from '~/store/auth-store';
@@ -22,6 +22,13 @@ export async function launchApp({ user, url = null }: { user?: TestUser; url?: s
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   queryClient.clear();
   render(<App />);
+}
+
+export async function changeAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
+  });
 }
 
 export function disconnectNetwork() {

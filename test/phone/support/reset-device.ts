@@ -12,13 +12,14 @@ const consoleError = jest.spyOn(console, 'error');
 setUpTests();
 setupAllComponents();
 configure({ asyncUtilTimeout: 30_000 });
-AppState.currentState = 'active';
 
 beforeEach(() => {
   // Responses from a real server arrive at any time, so they cannot be wrapped in act().
   Object.assign(globalThis, { fetch, WebSocket, IS_REACT_ACT_ENVIRONMENT: false });
   registerCSS(stylesheet, { inlineRem: 16 });
   consoleError.mockClear();
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockClear();
 });
 
 afterEach(async () => {
