@@ -26,48 +26,41 @@ interface Callout {
   anchor: Vec3;
 }
 
-function CalloutLabel({ region, anchor, offset }: Callout & { offset: ScreenPoint }): ReactElement {
-  const isAdded = region.kind === 'added';
-  const text = formatVolumeDifference(isAdded ? region.volume : -region.volume, useUnits());
+interface PlacedCallout extends Callout {
+  offset: ScreenPoint;
+}
+
+function CalloutLeader({ anchor, offset }: PlacedCallout): ReactElement {
   const [centerX, centerY] = [Math.abs(offset.x), Math.abs(offset.y)];
   return (
-    <>
-      <WorldAnchor point={anchor}>
-        <View pointerEvents="none">
-          <Svg aria-hidden width={2 * centerX} height={2 * centerY}>
-            <Line
-              x1={centerX}
-              y1={centerY}
-              x2={centerX + offset.x}
-              y2={centerY + offset.y}
-              stroke={COLORS.ink}
-              strokeWidth={1.5}
-            />
-            <Circle
-              cx={centerX}
-              cy={centerY}
-              r={DOT_RADIUS}
-              fill={COLORS.card}
-              stroke={COLORS.ink}
-              strokeWidth={1.5}
-            />
-          </Svg>
-        </View>
-      </WorldAnchor>
-      <WorldAnchor point={anchor} offset={offset}>
-        <View
-          pointerEvents="none"
-          className={clsx(
-            'rounded-full border px-2.5 py-0.5',
-            isAdded ? 'border-card bg-gain' : 'border-dashed border-void bg-card',
-          )}
-        >
-          <Text variant="label" weight="heavy" tone={isAdded ? 'inverse' : 'ink'} numberOfLines={1}>
-            {text}
-          </Text>
-        </View>
-      </WorldAnchor>
-    </>
+    <WorldAnchor point={anchor}>
+      <View pointerEvents="none">
+        <Svg aria-hidden width={2 * centerX} height={2 * centerY} stroke={COLORS.ink} strokeWidth={1.5}>
+          <Line x1={centerX} y1={centerY} x2={centerX + offset.x} y2={centerY + offset.y} />
+          <Circle cx={centerX} cy={centerY} r={DOT_RADIUS} fill={COLORS.card} />
+        </Svg>
+      </View>
+    </WorldAnchor>
+  );
+}
+
+function CalloutLabel({ region, anchor, offset }: PlacedCallout): ReactElement {
+  const isAdded = region.kind === 'added';
+  const text = formatVolumeDifference(isAdded ? region.volume : -region.volume, useUnits());
+  return (
+    <WorldAnchor point={anchor} offset={offset}>
+      <View
+        pointerEvents="none"
+        className={clsx(
+          'rounded-full border px-2.5 py-0.5',
+          isAdded ? 'border-card bg-gain' : 'border-dashed border-void bg-card',
+        )}
+      >
+        <Text variant="label" weight="heavy" tone={isAdded ? 'inverse' : 'ink'} numberOfLines={1}>
+          {text}
+        </Text>
+      </View>
+    </WorldAnchor>
   );
 }
 
@@ -106,12 +99,17 @@ export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactE
     return pane.subscribe(updateOffsets);
   }, [pane, callouts, controlsTop, rightMargin]);
 
+  const placedCallouts = callouts.flatMap((callout, index) =>
+    offsets[index] ? { ...callout, offset: offsets[index] } : [],
+  );
   return (
     <>
-      {callouts.map(
-        (callout, index) =>
-          offsets[index] && <CalloutLabel key={index} {...callout} offset={offsets[index]} />,
-      )}
+      {placedCallouts.map((callout, index) => (
+        <CalloutLeader key={index} {...callout} />
+      ))}
+      {placedCallouts.map((callout, index) => (
+        <CalloutLabel key={index} {...callout} />
+      ))}
     </>
   );
 }

@@ -20,8 +20,8 @@ export function AreaHeadline(): ReactElement {
       <Text variant="caption" weight="bold" numberOfLines={1}>
         Gross floor area, {after.shortName} against {before.shortName}
       </Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="title">{`${differenceText} ${units}²`}</Text>
+      <View className="flex-row flex-wrap items-baseline">
+        <Text variant="title" className="pr-2">{`${differenceText} ${units}²`}</Text>
         {before.program.total > 0 && differenceText !== '0' && (
           <Text
             tone="muted"

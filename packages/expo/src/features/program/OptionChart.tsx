@@ -48,9 +48,9 @@ const OptionBar = memo(function OptionBar({
         <Text weight="heavy">{formatAreaCell(program.total, units)}</Text>
       </View>
       <StackedBar segments={segments} maxArea={maxArea} />
-      <View className="flex-row flex-wrap gap-x-3 pt-1">
+      <View className="flex-row flex-wrap pt-1">
         {segments.map(({ key, name, color, area }) => (
-          <View key={key} className="max-w-full flex-row items-center gap-1">
+          <View key={key} className="max-w-full flex-row items-center gap-1 pr-3">
             <Swatch color={color} />
             <Text variant="caption" numberOfLines={1} className="shrink">
               {name}

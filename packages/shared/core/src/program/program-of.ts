@@ -73,9 +73,11 @@ function listReusableFloors(
   { floors }: VolumeArea,
   heights: Range,
 ): (FloorPlate | null)[] {
-  if (heights.max >= bounds.max[2] - SURFACE_DEPTH) return [];
+  const top = bounds.max[2];
+  const hasEditedRoof = heights.max >= top - SURFACE_DEPTH && heights.min <= top - SURFACE_DEPTH;
+  if (hasEditedRoof) return [];
   return floors.map((floor) =>
-    heights.max < floor.bottom || heights.min > floor.dependencyTop ? floor : null,
+    heights.max < floor.bottom + SURFACE_DEPTH || heights.min > floor.dependencyTop ? floor : null,
   );
 }
 
