@@ -4,7 +4,7 @@ import { createTestVolume } from '../../support/buildings';
 import { measureDisplay } from '../../support/mesh';
 import { L_PROFILE } from './fixtures';
 
-vi.mock('earcut', () => ({ default: () => [0, 1, 2] }));
+vi.mock('earcut', () => ({ default: () => [0, 1, 2], lastDeviation: () => 1 }));
 vi.mock('@basswood/core/components', () => ({
   buildComponentParts: () => {
     throw new RangeError('Invalid array length');

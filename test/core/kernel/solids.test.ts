@@ -142,6 +142,18 @@ describe('extrusions', () => {
     expect(measureSolid(solid)).toEqual(matchMeasures(84, 224, 120));
   });
 
+  it('leaves a hole that touches the outline empty', () => {
+    const profile = createRing(3.5, 0, -1, 2, -2, -3);
+    const holes = [
+      createRing(-0.5, -1, -1.5, -0.5, -1.5, -2),
+      createRing(1, 0, 0.5, 0.5, -0.5, 0.5, -0.5, 0, 0, -0.5, 0.5, -0.5),
+    ];
+    expect(evaluateOption([createTestVolume({ profile, holes })]).measureVolume()).toBeCloseTo(
+      12.25 - 0.75 - 1.125,
+      9,
+    );
+  });
+
   it('ignores repeated and collinear points', () => {
     const profile = createRing(0.5, 0, 1, 0, 1, 0, 1, 1, 0, 1, 0, 0, 0.5, 0);
     expect(measureSolid(evaluateOption([createTestVolume({ profile })]))).toEqual(matchMeasures(1, 6, 12));

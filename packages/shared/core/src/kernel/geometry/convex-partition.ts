@@ -1,7 +1,11 @@
-import earcut from 'earcut';
+import earcut, { lastDeviation } from 'earcut';
 
 /** In m²: three points with a smaller `measureTurn` lie on one line. */
 export const MIN_TURN = 1e-10;
+/** The relative difference between the areas of a polygon and of its parts that rounding can explain. */
+export const MAX_AREA_ERROR = 1e-6;
+/** In metres. */
+const HOLE_CLEARANCE = 1e-9;
 
 /** One side of a polygon edge, in the linked ring of the polygon on its left. */
 interface HalfEdge {
@@ -25,6 +29,33 @@ function isConvexRing(coordinates: number[], ring: number[]): boolean {
   return ring.every(
     (index) => measureTurn(coordinates, index, (index + 1) % ring.length, (index + 2) % ring.length) > 0,
   );
+}
+
+/** Returns `coordinates` with each clockwise hole made very slightly smaller. */
+function shrinkHoles(coordinates: number[], holeStarts: number[]): number[] {
+  const shrunk = coordinates.slice();
+  holeStarts.forEach((holeStart, holeIndex) => {
+    const holeEnd = holeStarts[holeIndex + 1] ?? coordinates.length / 2;
+    for (let start = holeStart; start < holeEnd; start++) {
+      const end = start + 1 < holeEnd ? start + 1 : holeStart;
+      const deltaX = coordinates[end * 2] - coordinates[start * 2];
+      const deltaY = coordinates[end * 2 + 1] - coordinates[start * 2 + 1];
+      const scale = HOLE_CLEARANCE / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+      for (const index of [start, end]) {
+        shrunk[index * 2] += deltaY * scale;
+        shrunk[index * 2 + 1] -= deltaX * scale;
+      }
+    }
+  });
+  return shrunk;
+}
+
+function triangulateRings(coordinates: number[], holeStarts: number[]): number[] {
+  const triangles = earcut(coordinates, holeStarts);
+  // Earcut can miss a hole that touches another ring. Only its indices are used, so no corner really moves.
+  return lastDeviation() <= MAX_AREA_ERROR
+    ? triangles
+    : earcut(shrinkHoles(coordinates, holeStarts), holeStarts);
 }
 
 function linkTriangles(triangles: number[]): HalfEdge[] {
@@ -55,7 +86,7 @@ function removeDiagonal(coordinates: number[], halfEdge: HalfEdge, twin: HalfEdg
 
 /**
  * Splits a polygon into convex polygons of point indices, by merging its triangles while they stay convex
- * (Hertel–Mehlhorn). `coordinates` holds x and y for a counter-clockwise outline, then for each hole.
+ * (Hertel–Mehlhorn). `coordinates` holds x and y for a counter-clockwise outline, then for each clockwise hole.
  */
 export function partitionIntoConvex(coordinates: number[], holeStarts: number[]): number[][] {
   const pointCount = coordinates.length / 2;
@@ -63,7 +94,7 @@ export function partitionIntoConvex(coordinates: number[], holeStarts: number[])
   for (let index = 0; index < pointCount; index++) allIndices.push(index);
   if (holeStarts.length === 0 && isConvexRing(coordinates, allIndices)) return [allIndices];
 
-  const halfEdges = linkTriangles(earcut(coordinates, holeStarts));
+  const halfEdges = linkTriangles(triangulateRings(coordinates, holeStarts));
   const halfEdgesByEnds = new Map<number, HalfEdge>();
   for (const halfEdge of halfEdges) {
     const twin = halfEdgesByEnds.get(halfEdge.next.start * pointCount + halfEdge.start);

@@ -1,10 +1,7 @@
 import { measureSignedArea, type Ring } from '../../math';
 import { listCornerIndices, type FaceId } from '../../records';
-import { measureTurn, MIN_TURN, partitionIntoConvex } from './convex-partition';
+import { MAX_AREA_ERROR, measureTurn, MIN_TURN, partitionIntoConvex } from './convex-partition';
 import { OUTLINE_TAG, type TaggedPolygon } from './tagged-polygon';
-
-/** The relative difference between the areas of a profile and of its parts that rounding can explain. */
-const MAX_AREA_ERROR = 1e-6;
 
 /** One edge of a profile, with the material on its left. */
 export interface ProfileSide {
