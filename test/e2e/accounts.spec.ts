@@ -131,6 +131,16 @@ test('a scene that is open in another tab is not taken for a crash', async ({
   await expect(secondTab.getByRole('heading', { name: 'Scenes' })).toBeVisible();
 });
 
+test('a duplicated tab is not taken for a crash', async ({ page, server, createUser, openEditor }) => {
+  const user = await createUser('Mirel');
+  await openEditor(user, (await server.seedScene(user, { name: 'Linden Yard' })).sceneId);
+  const duplicateTab = page.waitForEvent('popup');
+  // Like Duplicate Tab, this copies the page's sessionStorage.
+  await page.evaluate(() => void window.open(location.href));
+
+  await expectOpenScene(await duplicateTab, 'Linden Yard');
+});
+
 test('the next user of a browser sees none of the previous user’s scenes', async ({
   page,
   server,

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { reportError } from '~/lib/crash-reports';
+import { locks } from '~/lib/sync/locks';
 import { useAuthStore } from '~/store/auth-store';
 import { flagStorage } from './flag-storage';
 
@@ -8,6 +9,8 @@ const STORAGE_KEY = 'basswood.open-session.v1';
 interface OpenSession {
   userId: string;
   sceneId: string;
+  /** Held while the session runs. A duplicated browser tab copies the flag, but finds this lock taken. */
+  lockName: string;
 }
 
 const useRecoveryStore = create<{ crashedSession: OpenSession | null }>(() => ({ crashedSession: null }));
@@ -25,10 +28,13 @@ export async function writeOpenSessionFlag(session: OpenSession | null): Promise
   }
 }
 
-/** Runs at launch, when a flag that is still set means that the last session ended abnormally. */
+/** Runs at launch, when the flag of a session that no longer runs means that it ended abnormally. */
 export async function detectCrashedSession(): Promise<void> {
   const json = await flagStorage.getItem(STORAGE_KEY);
-  useRecoveryStore.setState({ crashedSession: json === null ? null : JSON.parse(json) });
+  const session: OpenSession | null = json === null ? null : JSON.parse(json);
+  const releaseLock = session && (await locks.tryAcquireLock(session.lockName));
+  releaseLock?.();
+  useRecoveryStore.setState({ crashedSession: releaseLock ? session : null });
 }
 
 /** Returns the scene that the current user had open during a crash, until they choose what to do. */

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
+import { createId } from '~/lib/ids';
+import { locks } from '~/lib/sync/locks';
 import { useAccount } from '~/store/auth-store';
 import { writeOpenSessionFlag } from './open-session-flag';
 
@@ -8,8 +10,11 @@ export function useOpenSessionFlag(sceneId: string): void {
   const userId = useAccount().id;
 
   useEffect(() => {
+    const lockName = `basswood.open-session/${createId()}`;
+    const lockRequest = locks.acquireLock(lockName);
+
     function updateFlag(status: AppStateStatus): void {
-      void writeOpenSessionFlag(status === 'active' ? { userId, sceneId } : null);
+      void writeOpenSessionFlag(status === 'active' ? { userId, sceneId, lockName } : null);
     }
 
     updateFlag(AppState.currentState);
@@ -17,6 +22,7 @@ export function useOpenSessionFlag(sceneId: string): void {
     return () => {
       subscription.remove();
       void writeOpenSessionFlag(null);
+      void lockRequest.then((releaseLock) => releaseLock());
     };
   }, [userId, sceneId]);
 }
