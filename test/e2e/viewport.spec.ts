@@ -71,6 +71,18 @@ test('an idle editor draws nothing', async ({ page, openVolumes }) => {
   expect((await readGlCounts(page)).drawCallCount).toBe(drawCallCount);
 });
 
+test('dragging the grabber down closes a sheet', async ({ page, openVolumes, hasTouch }) => {
+  test.skip(!hasTouch, 'Only a phone shows a panel as a sheet.');
+  const editor = await openVolumes([BLOCK]);
+  const panel = await editor.openPanel('Options');
+  const { width, height } = page.viewportSize()!;
+  const grabber = { x: width / 2, y: height / 2 + 22 };
+  await expect.poll(async () => (await panel.boundingBox())!.y).toBeLessThan(grabber.y);
+  await dragPointer(editor.pointer, grabber, { x: grabber.x, y: height - 20 });
+
+  await expect(panel).toBeHidden();
+});
+
 test('zooming keeps the point under the pointer', async ({ page, openVolumes }) => {
   const editor = await openVolumes([BLOCK]);
   const { distance } = await editor.getPose();
