@@ -1,7 +1,6 @@
 import { formatCount } from '@basswood/core/units';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { Button } from '~/components/Button';
 import { CancelableProgress } from '~/components/CancelableProgress';
 import { ErrorText } from '~/components/ErrorText';
@@ -56,12 +55,6 @@ function DraftActions({ refusal }: { refusal: string | null }): ReactElement {
   const { isUploading, error } = useImportState((state) => state);
   const failure = error ? `Nothing was added. ${getImportErrorMessage(error)}` : null;
 
-  async function handleAdd(): Promise<void> {
-    // A field commits on blur, which pressing a button does not cause on a phone.
-    await KeyboardController.dismiss();
-    await addDraftToScene();
-  }
-
   if (isUploading) return <CancelableProgress label="Uploading" onCancel={abortWork} />;
   return (
     <>
@@ -74,7 +67,7 @@ function DraftActions({ refusal }: { refusal: string | null }): ReactElement {
           size="compact"
           className="flex-1"
           isDisabled={refusal !== null}
-          onPress={handleAdd}
+          onPress={addDraftToScene}
         />
       </View>
     </>

@@ -76,7 +76,9 @@ export function ReferenceList({ references }: { references: readonly Reference[]
   return (
     <PanelSection title="References">
       {references.length === 0 ? (
-        <Text tone="muted">Imported models and images are listed here. Everyone in the scene sees them.</Text>
+        <Text variant="caption">
+          Imported models and images are listed here. Everyone in the scene sees them.
+        </Text>
       ) : (
         <View className="-my-2">
           {references.map((reference) => (

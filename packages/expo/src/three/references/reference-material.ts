@@ -15,8 +15,14 @@ const VERTEX_SHADER = /* glsl */ `
 
   void main() {
     // Imported faces point either way, so each is lit on the side that is seen.
-    vec3 toEye = isOrthographic ? vec3(0.0, 0.0, 1.0) : -(modelViewMatrix * vec4(position, 1.0)).xyz;
-    projectVertex(dot(normalMatrix * normal, toEye) < 0.0 ? -normal : normal);
+    vec3 viewPosition = (modelViewMatrix * vec4(position, 1.0)).xyz;
+    bool isBackSeen = dot(normalMatrix * normal, isOrthographic ? vec3(0.0, 0.0, -1.0) : viewPosition) > 0.0;
+    projectVertex(isBackSeen ? -normal : normal);
+    // SketchUp writes a face once for each side. Moving back sides away from the eye lets the front side win.
+    if (isBackSeen) {
+      vec3 stretch = isOrthographic ? vec3(1.0, 1.0, 1.0002) : vec3(1.0002);
+      gl_Position = projectionMatrix * vec4(viewPosition * stretch, 1.0);
+    }
     vLinearColor = linearColor;
     #ifdef USE_COLOR
       vLinearColor *= color.rgb;

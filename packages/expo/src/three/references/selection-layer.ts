@@ -31,7 +31,7 @@ export function createReferenceSelectionLayer(
 ): ViewportLayer {
   const box = createCasedLines({ color: COLORS.amber, width: 1.5 });
   const scaleLine = createCasedLines({ color: COLORS.amber, width: 2, depthTest: false });
-  const scaleMarks = createPointMarks({ color: COLORS.amber, diameter: 12 });
+  const scaleMarks = createPointMarks({ color: COLORS.amber, diameter: 12, depthTest: false });
   const object = new Group().add(box.object, scaleLine.object, scaleMarks.object);
 
   const updateBox = skipUnchanged<PlacedReference>((selected) =>

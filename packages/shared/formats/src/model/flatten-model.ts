@@ -1,5 +1,5 @@
 import type { Vec3 } from '@basswood/core/math';
-import type { Task } from '@basswood/core/tasks';
+import { scaleProgress, type Task } from '@basswood/core/tasks';
 import { Vector3 } from 'three';
 import type { GlbTexture } from '../glb';
 import { ChunkBuilder } from './chunk-builder';
@@ -10,6 +10,11 @@ import { listMeshInstances, type MeshInstance } from './mesh-instances';
 import type { ModelChunk, ParsedModel, SourceMaterial } from './types';
 
 const TRIANGLES_PER_STEP = 2000;
+
+interface FlatModel {
+  chunks: ModelChunk[];
+  origin: Vec3;
+}
 
 function getFirstPoint({ geometry, firstTriangle, matrix }: MeshInstance): Vec3 {
   const offset = geometry.indices[firstTriangle * 3] * 3;
@@ -33,9 +38,7 @@ function groupByAppearance(instances: readonly MeshInstance[]): MeshInstance[][]
   return [...groups.values()];
 }
 
-/** Applies every transform, expands instances, and merges the triangles of each material into chunks. */
-export function* flattenModel(model: ParsedModel): Task<{ chunks: ModelChunk[]; origin: Vec3 }> {
-  const instances = listMeshInstances(model);
+function* buildChunks(instances: readonly MeshInstance[]): Task<FlatModel> {
   const totalCount = instances.reduce((sum, { triangleCount }) => sum + triangleCount, 0);
   if (totalCount === 0) throw createNoSurfacesError();
   assertTriangleCount(totalCount);
@@ -56,4 +59,10 @@ export function* flattenModel(model: ParsedModel): Task<{ chunks: ModelChunk[]; 
     builder.finishChunk();
   }
   return { chunks: builder.chunks, origin };
+}
+
+/** Applies every transform, expands instances, and merges the triangles of each material into chunks. */
+export function* flattenModel(model: ParsedModel): Task<FlatModel> {
+  const instances = yield* scaleProgress(listMeshInstances(model), 0, 0.3);
+  return yield* scaleProgress(buildChunks(instances), 0.3, 1);
 }

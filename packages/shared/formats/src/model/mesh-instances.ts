@@ -1,8 +1,9 @@
+import type { Task } from '@basswood/core/tasks';
 import {
   BufferAttribute,
   InstancedMesh,
   Matrix4,
-  Mesh,
+  type Mesh,
   type BufferGeometry,
   type InterleavedBufferAttribute,
   type Material,
@@ -60,7 +61,7 @@ function listMatrices(mesh: Mesh): Matrix4[] {
 }
 
 /** Returns only instances that have a triangle. */
-export function listMeshInstances({ root, materials }: ParsedModel): MeshInstance[] {
+export function* listMeshInstances({ root, materials }: ParsedModel): Task<MeshInstance[]> {
   const getPositions = memoizeByKey(readPositions);
   const getGeometry = memoizeByKey((geometry: BufferGeometry) =>
     readGeometry(geometry, getPositions(geometry.attributes.position)),
@@ -88,8 +89,10 @@ export function listMeshInstances({ root, materials }: ParsedModel): MeshInstanc
   }
 
   root.updateMatrixWorld(true);
-  root.traverse((object) => {
-    if (object instanceof Mesh) addInstances(object);
-  });
+  const meshes = root.getObjectsByProperty('isMesh', true) as Mesh[];
+  for (const [index, mesh] of meshes.entries()) {
+    addInstances(mesh);
+    yield (index + 1) / meshes.length;
+  }
   return instances;
 }

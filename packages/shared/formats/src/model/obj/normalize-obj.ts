@@ -3,16 +3,15 @@ import type { Task } from '@basswood/core/tasks';
 import { formatNumber } from '@basswood/core/units';
 import { assertTriangleCount, createNoSurfacesError, createUnreadableError } from '../import-error';
 import { chooseLocalOrigin } from '../local-origin';
+import { ObjBatchWriter, type FaceCorner } from './obj-batches';
 import { triangulateFace } from './triangulate-face';
 
 const LINES_PER_STEP = 2000;
 const COLORED_VERTEX_VALUE_COUNT = 6;
-/** three's loader would give the faces before the first `usemtl` that statement's material. */
-const UNNAMED_MATERIAL = '(unnamed)';
 
 export interface NormalizedObj {
-  /** Only `v`, `vt`, `usemtl` and triangular `f` statements. Positions are relative to `origin`. */
-  text: string;
+  /** Each has only `v`, `vt`, `usemtl` and triangular `f` statements. Positions are relative to `origin`. */
+  texts: string[];
   origin: Vec3;
   /** The argument of each `mtllib` statement. */
   libraryPaths: Set<string>;
@@ -35,19 +34,12 @@ function formatColor(channels: number[]): string {
   return channels.map((channel) => ` ${channel / maxValue}`).join('');
 }
 
-/** Turns `1/2/3` into `1/2`. Normals are computed from the faces. */
-function removeNormalIndex(corner: string): string {
-  const secondSlash = corner.indexOf('/', corner.indexOf('/') + 1);
-  return secondSlash < 0 ? corner : corner.slice(0, secondSlash);
-}
-
 class ObjNormalizer {
   lineNumber = 0;
   private readonly libraryPaths = new Set<string>();
   private readonly materialNames = new Set<string>();
   private readonly coordinates: number[] = [];
-  private readonly textBlocks: string[] = [];
-  private pendingLines = [`usemtl ${UNNAMED_MATERIAL}`];
+  private readonly writer = new ObjBatchWriter();
   private origin: Vec3 | null = null;
   private triangleCount = 0;
 
@@ -58,31 +50,24 @@ class ObjNormalizer {
       case 'v':
         return this.addVertex(splitValues(argument).map(parseDecimal));
       case 'f':
-        return this.addFace(splitValues(argument).map(removeNormalIndex));
+        return this.addFace(splitValues(argument));
       case 'vt':
-        this.pendingLines.push(`vt ${argument.replaceAll(',', '.')}`);
+        this.writer.uvs.statements.push(`vt ${argument.replaceAll(',', '.')}`);
         return;
       case 'usemtl':
         this.materialNames.add(argument);
-        this.pendingLines.push(`usemtl ${argument || UNNAMED_MATERIAL}`);
-        return;
+        return this.writer.setMaterial(argument);
       case 'mtllib':
         if (argument) this.libraryPaths.add(argument);
     }
-  }
-
-  /** Joins the pending lines, which take several times more memory as separate strings. */
-  flushLines(): void {
-    this.textBlocks.push(this.pendingLines.join('\n'));
-    this.pendingLines = [];
   }
 
   getResult(): NormalizedObj {
     const { origin, libraryPaths, materialNames } = this;
     if (!origin) throw createUnreadableError('It holds no OBJ geometry.');
     if (this.triangleCount === 0) throw createNoSurfacesError();
-    this.flushLines();
-    return { text: this.textBlocks.join('\n'), origin, libraryPaths, materialNames };
+    this.writer.finishBatch();
+    return { texts: this.writer.texts, origin, libraryPaths, materialNames };
   }
 
   private createLineError(problem: string): Error {
@@ -96,35 +81,46 @@ class ObjNormalizer {
     const [x, y, z] = subtractVectors(point, this.origin);
     this.coordinates.push(x, y, z);
     const colorText = values.length >= COLORED_VERTEX_VALUE_COUNT ? formatColor(values.slice(3, 6)) : '';
-    this.pendingLines.push(`v ${x} ${y} ${z}${colorText}`);
+    this.writer.positions.statements.push(`v ${x} ${y} ${z}${colorText}`);
   }
 
-  /** A negative index counts back from the latest vertex. */
-  private getCornerPoint(corner: string): Vec3 {
-    const { coordinates } = this;
-    const index = parseInt(corner, 10);
-    const offset = index < 0 ? coordinates.length + index * 3 : (index - 1) * 3;
-    if (!(offset >= 0 && offset < coordinates.length))
-      throw this.createLineError('uses a vertex that does not exist');
-    return [coordinates[offset], coordinates[offset + 1], coordinates[offset + 2]];
+  /** Reads `position/uv/normal`. Normals are computed from the faces instead. */
+  private parseCorner(text: string): FaceCorner {
+    const { positions, uvs } = this.writer;
+    const positionIndex = positions.resolveIndex(parseInt(text, 10));
+    if (positionIndex === undefined) throw this.createLineError('uses a vertex that does not exist');
+    const uvStart = text.indexOf('/') + 1;
+    return {
+      positionIndex,
+      uvIndex: uvStart > 0 ? uvs.resolveIndex(parseInt(text.slice(uvStart), 10)) : undefined,
+    };
   }
 
-  private addFace(corners: string[]): void {
-    if (corners.length < 3) return;
-    this.triangleCount += corners.length - 2;
+  private getCornerPoint({ positionIndex }: FaceCorner): Vec3 {
+    return this.coordinates.slice(positionIndex * 3, positionIndex * 3 + 3) as Vec3;
+  }
+
+  private addFace(cornerTexts: string[]): void {
+    if (cornerTexts.length < 3) return;
+    this.triangleCount += cornerTexts.length - 2;
     assertTriangleCount(this.triangleCount);
-    const points = corners.map((corner) => this.getCornerPoint(corner));
-    const indices = corners.length === 3 ? [0, 1, 2] : triangulateFace(points);
+    const corners = cornerTexts.map((text) => this.parseCorner(text));
+    const indices =
+      corners.length === 3
+        ? [0, 1, 2]
+        : triangulateFace(corners.map((corner) => this.getCornerPoint(corner)));
     for (let offset = 0; offset < indices.length; offset += 3) {
-      this.pendingLines.push(
-        `f ${corners[indices[offset]]} ${corners[indices[offset + 1]]} ${corners[indices[offset + 2]]}`,
+      this.writer.addTriangle(
+        corners[indices[offset]],
+        corners[indices[offset + 1]],
+        corners[indices[offset + 2]],
       );
     }
   }
 }
 
 /**
- * Rewrites an OBJ file as one that three's loader reads correctly. On its own, that loader fans concave faces, draws
+ * Rewrites an OBJ file as texts that three's loader reads correctly. On its own, that loader fans concave faces, draws
  * a whole object as lines if it has one `l` statement, and turns a bad index into NaN.
  */
 export function* normalizeObj(text: string): Task<NormalizedObj> {
@@ -139,10 +135,7 @@ export function* normalizeObj(text: string): Task<NormalizedObj> {
       normalizer.addStatement((continuedText + line).trim());
       continuedText = '';
     }
-    if (normalizer.lineNumber % LINES_PER_STEP === 0) {
-      normalizer.flushLines();
-      yield match.index / text.length;
-    }
+    if (normalizer.lineNumber % LINES_PER_STEP === 0) yield match.index / text.length;
   }
   return normalizer.getResult();
 }

@@ -1,4 +1,5 @@
 import { scaleProgress, type Task } from '@basswood/core/tasks';
+import { Group } from 'three';
 import { OBJLoader } from 'three/addons/loaders/OBJLoader.js';
 import type { ParsedModel, SourceFile } from '../types';
 import { normalizeObj } from './normalize-obj';
@@ -6,9 +7,12 @@ import { readObjMaterials } from './obj-materials';
 
 export function* parseObj(file: SourceFile, files: readonly SourceFile[]): Task<ParsedModel> {
   const obj = yield* scaleProgress(normalizeObj(new TextDecoder().decode(file.bytes)), 0, 0.5);
-  const root = new OBJLoader().parse(obj.text);
+  const root = new Group();
   root.position.fromArray(obj.origin);
-  yield 1;
+  for (const [index, text] of obj.texts.entries()) {
+    root.add(new OBJLoader().parse(text));
+    yield 0.5 + (0.5 * index) / obj.texts.length;
+  }
   const warnings: string[] = [];
   return { root, materials: readObjMaterials(obj, files, warnings), warnings };
 }
