@@ -9,6 +9,9 @@ const SIGNED_IN = [401, 'ok', 'ok', 'ok', 'ok', 'ok'];
 const MEMBERS = [401, 403, 403, 'ok', 'ok', 'ok'];
 const EDITORS = [401, 403, 403, 403, 'ok', 'ok'];
 const OWNER = [401, 403, 403, 403, 403, 'ok'];
+/** Only a member can hold a plugin key. */
+const MEMBER_KEYS = [401, 401, 401, 'ok', 'ok', 'ok'];
+const EDITOR_KEYS = [401, 401, 401, 403, 'ok', 'ok'];
 /** A viewer's gesture is acknowledged as refused, so that it cannot block their queue. */
 const EDITOR_GESTURES = [401, 403, 403, 'refused', 'ok', 'ok'];
 /** Fields that only the server writes. */
@@ -65,6 +68,17 @@ export const PROCEDURE_ROWS = [
     expected: EDITORS,
     createInput: ({ buildingId }) => ({ volumeId: buildingId, height: 12 }),
   },
+
+  { path: 'revisions.list', expected: MEMBERS },
+  { path: 'revisions.publish', expected: EDITORS, createInput: (fixture) => fixture.addVolume() },
+  { path: 'revisions.pull', expected: EDITORS, createInput: (fixture) => fixture.publishRevision() },
+  { path: 'revisions.listKeys', expected: MEMBERS },
+  { path: 'revisions.createKey', expected: MEMBERS, createInput: () => ({ name: 'Desk' }) },
+  {
+    path: 'revisions.revokeKey',
+    expected: [401, 403, 403, 'ok', 404, 'ok'],
+    createInput: async (fixture) => ({ keyId: (await fixture.createPluginKey(fixture.viewer)).id }),
+  },
 ];
 
 function createSceneUpdate(sceneId, clientId, fields) {
@@ -92,6 +106,19 @@ export const ROUTE_ROWS = [
     createBody: () => 'model',
   },
   { route: 'GET /api/scenes/:sceneId/snapshot', expected: MEMBERS },
+  { route: 'GET /api/scenes/:sceneId/revisions', expected: MEMBER_KEYS, usesPluginKey: true },
+  { route: 'GET /api/scenes/:sceneId/revisions/:number', expected: MEMBER_KEYS, usesPluginKey: true },
+  {
+    route: 'POST /api/scenes/:sceneId/revisions',
+    expected: EDITOR_KEYS,
+    usesPluginKey: true,
+    createBody: () =>
+      JSON.stringify({
+        schema: 1,
+        host: 'Rhino',
+        objects: [{ vertices: [0, 0, 0, 1, 0, 0, 0, 1, 0], triangles: [0, 1, 2] }],
+      }),
+  },
   ...GESTURE_CASES.map(({ fields, expected }) => ({
     route: 'POST /api/scenes/:sceneId/gestures',
     expected,

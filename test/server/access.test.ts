@@ -6,7 +6,7 @@ import { createApp } from '../../packages/server/src/app';
 import { apiRouter } from '../../packages/server/src/routers';
 import { startLocalIdentityProvider, type LocalIdentityProvider } from '../stand-ins/identity-provider';
 import { createApiClient } from '../support/api-client';
-import { createFlat } from '../support/buildings';
+import { createFlat, createTestVolume } from '../support/buildings';
 import type { TestServer } from '../support/server';
 import { openSocket } from '../support/socket';
 import { CALLERS, MESSAGE_ROWS, PROCEDURE_ROWS, ROUTE_ROWS } from './access-table';
@@ -65,6 +65,17 @@ async function createFixture() {
     buildingId: building.id,
     inviteCode: (await owner.trpc.members.list.query({ sceneId })).inviteCode,
     storagePath: await uploadFile(owner, sceneId, 'reference', 'model'),
+    createPluginKey: (client) => client.trpc.revisions.createKey.mutate({ sceneId, name: 'Desk' }),
+    async addVolume() {
+      const record = createTestVolume({ optionId: scene.optionIds[0] });
+      await server.context.hub.applyServerEdits(sceneId, owner.userId, [
+        { op: 'create', entity: 'volume', record },
+      ]);
+      return { optionId: record.optionId };
+    },
+    async publishRevision() {
+      return owner.trpc.revisions.publish.mutate({ sceneId, ...(await this.addVolume()) });
+    },
     async requestEmailCode() {
       const email = createEmail();
       await anonymous.trpc.auth.requestCode.mutate({ email });
@@ -84,6 +95,14 @@ async function expectOutcomes(expected, sendRequest) {
   expect(outcomes).toEqual(Object.fromEntries(CALLERS.map((caller, index) => [caller, expected[index]])));
 }
 
+/** A caller who is refused a key tries their sign-in token instead. */
+function createPluginClient(caller, fixture) {
+  return fixture.createPluginKey(caller).then(
+    ({ secret }) => createApiClient(server.url, secret),
+    () => caller,
+  );
+}
+
 function getGestureOutcome(acknowledgement) {
   return acknowledgement.refusedNs.length > 0 ? 'refused' : 'ok';
 }
@@ -99,10 +118,12 @@ test.each(PROCEDURE_ROWS)('procedure $path', ({ path, expected, createInput }) =
   }),
 );
 
-test.each(ROUTE_ROWS)('route $route (row %$)', ({ route, expected, query = '', createBody }) =>
-  expectOutcomes(expected, async (client, fixture) => {
+test.each(ROUTE_ROWS)('route $route (row %$)', ({ route, expected, query = '', createBody, usesPluginKey }) =>
+  expectOutcomes(expected, async (caller, fixture) => {
+    const client = usesPluginKey ? await createPluginClient(caller, fixture) : caller;
+    const parameters = usesPluginKey ? await fixture.publishRevision() : fixture;
     const [method, pattern] = route.split(' ');
-    const path = pattern.replace(/:(\w+)/g, (_match, name) => fixture[name]);
+    const path = pattern.replace(/:(\w+)/g, (_match, name) => parameters[name]);
     const response = await client.fetch(path + query, { method, body: await createBody?.(fixture) });
     if (!response.ok) return response.status;
     return route.endsWith('/gestures') ? getGestureOutcome(await response.json()) : 'ok';

@@ -179,6 +179,17 @@ CREATE TABLE "map_districts" (
 	"file_hash" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plugin_keys" (
+	"id" text PRIMARY KEY NOT NULL,
+	"scene_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "plugin_keys_secret_hash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "revisions" (
 	"scene_id" text NOT NULL,
 	"number" integer NOT NULL,
@@ -187,6 +198,8 @@ CREATE TABLE "revisions" (
 	"source" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"payload_path" text NOT NULL,
+	"title" text NOT NULL,
+	"base_option_id" text,
 	CONSTRAINT "revisions_scene_id_number_pk" PRIMARY KEY("scene_id","number")
 );
 --> statement-breakpoint
@@ -240,6 +253,7 @@ ALTER TABLE "sun_studies" ADD CONSTRAINT "sun_studies_scene_id_scenes_id_fk" FOR
 ALTER TABLE "volumes" ADD CONSTRAINT "volumes_scene_id_scenes_id_fk" FOREIGN KEY ("scene_id") REFERENCES "public"."scenes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_scene_id_scenes_id_fk" FOREIGN KEY ("scene_id") REFERENCES "public"."scenes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "height_corrections" ADD CONSTRAINT "height_corrections_scene_id_scenes_id_fk" FOREIGN KEY ("scene_id") REFERENCES "public"."scenes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plugin_keys" ADD CONSTRAINT "plugin_keys_membership_fk" FOREIGN KEY ("scene_id","user_id") REFERENCES "public"."memberships"("scene_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revisions" ADD CONSTRAINT "revisions_scene_id_scenes_id_fk" FOREIGN KEY ("scene_id") REFERENCES "public"."scenes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_scene_id_scenes_id_fk" FOREIGN KEY ("scene_id") REFERENCES "public"."scenes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +267,7 @@ CREATE INDEX "notices_scene_id_user_id_index" ON "notices" USING btree ("scene_i
 CREATE INDEX "notices_user_id_index" ON "notices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_scene_id_index" ON "files" USING btree ("scene_id");--> statement-breakpoint
 CREATE INDEX "map_buildings_bounds_index" ON "map_buildings" USING gist (box(point("west", "south"), point("east", "north")));--> statement-breakpoint
+CREATE INDEX "plugin_keys_scene_id_user_id_index" ON "plugin_keys" USING btree ("scene_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_scene_id_joined_at_user_id_index" ON "memberships" USING btree ("scene_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "removed_members_user_id_index" ON "removed_members" USING btree ("user_id");--> statement-breakpoint

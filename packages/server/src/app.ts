@@ -11,10 +11,14 @@ import { createSecurityHeaders } from './http/security-headers';
 import { createTrpcRoutes } from './http/trpc-routes';
 import { createWebRoutes } from './http/web-routes';
 import { createRealtimeRoutes } from './realtime';
+import { createDownloadRoutes } from './revisions/download-routes';
+import { createRevisionRoutes } from './revisions/revision-routes';
 
 export interface AppOptions {
   /** The exported web app. Without it, only the API is served. */
   webDirectory?: string;
+  /** The plugin packages that the app offers for download. */
+  pluginsDirectory?: string;
   /** The origin of a web app that another server serves, or `*`. */
   corsOrigin?: string;
   /** The one other origin that the web app may connect to. */
@@ -25,7 +29,7 @@ export interface AppOptions {
 
 /** While `isAvailable` returns false, the API responds with status 503. */
 export function createApp(context: ServerContext, options: AppOptions, isAvailable: () => boolean): Hono {
-  const { webDirectory, corsOrigin, crashReportOrigin, trustedProxyCount = 0 } = options;
+  const { webDirectory, pluginsDirectory, corsOrigin, crashReportOrigin, trustedProxyCount = 0 } = options;
   const app = new Hono();
 
   app.onError(createErrorHandler(context.logger));
@@ -44,12 +48,14 @@ export function createApp(context: ServerContext, options: AppOptions, isAvailab
   app.get('/api/health', (c) => c.json({ status: 'ok' }));
   app.route('/', createTrpcRoutes(context, trustedProxyCount));
   app.route('/', createFileRoutes(context));
+  app.route('/', createRevisionRoutes(context));
   app.route(
     '/',
     createRealtimeRoutes({ hub: context.hub, authenticate: (token) => authenticateToken(context, token) }),
   );
   app.all('/api/*', (c) => c.json({ message: 'Not found.' }, 404));
 
+  if (pluginsDirectory) app.route('/', createDownloadRoutes(pluginsDirectory));
   if (webDirectory) app.route('/', createWebRoutes(webDirectory));
   return app;
 }

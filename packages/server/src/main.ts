@@ -33,6 +33,7 @@ async function runServer(settings: Settings): Promise<void> {
     migrationsDirectory: join(import.meta.dirname, 'migrations'),
     mapDataDirectory: join(import.meta.dirname, 'map-data'),
     webDirectory: join(import.meta.dirname, 'web'),
+    pluginsDirectory: join(import.meta.dirname, 'plugins'),
   });
   const shutdownSignal = waitForShutdownSignal();
   services.logger.info({ host: settings.HOST, port: server.port }, 'Listening');

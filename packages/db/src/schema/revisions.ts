@@ -1,7 +1,7 @@
 import type { Revision } from '@basswood/core/records';
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { foreignKey, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { scenes } from './scenes';
+import { memberships, scenes } from './scenes';
 
 /** `optionId` and `createdBy` have no foreign key: a revision outlives its option and its author. */
 export const revisions = pgTable(
@@ -16,6 +16,32 @@ export const revisions = pgTable(
     source: text().$type<Revision['source']>().notNull(),
     createdAt: instant().notNull(),
     payloadPath: text().notNull(),
+    /** The name of the published option, or of the host that pushed. */
+    title: text().notNull(),
+    /** The option that the contents descend from, which Compare shows beside a pulled copy. */
+    baseOptionId: text(),
   },
   (table) => [primaryKey({ columns: [table.sceneId, table.number] })],
+);
+
+/** A key acts with its member's current role, and is deleted with the membership. */
+export const pluginKeys = pgTable(
+  'plugin_keys',
+  {
+    id: text().primaryKey(),
+    sceneId: text().notNull(),
+    userId: text().notNull(),
+    name: text().notNull(),
+    secretHash: text().notNull().unique('plugin_keys_secret_hash_unique'),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [
+    foreignKey({
+      name: 'plugin_keys_membership_fk',
+      columns: [table.sceneId, table.userId],
+      foreignColumns: [memberships.sceneId, memberships.userId],
+    }).onDelete('cascade'),
+    index().on(table.sceneId, table.userId),
+  ],
 );

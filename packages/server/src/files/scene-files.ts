@@ -113,7 +113,7 @@ async function replaceThumbnail(
   }
 }
 
-async function deleteStoredFile({ db, fileStore }: Services, storagePath: string): Promise<void> {
+export async function deleteStoredFile({ db, fileStore }: Services, storagePath: string): Promise<void> {
   await fileStore.deleteFile(storagePath);
   await db.delete(files).where(eq(files.storagePath, storagePath));
 }

@@ -3,6 +3,7 @@ import { accountRouter } from './account';
 import { authRouter } from './auth';
 import { mapRouter } from './map';
 import { membersRouter } from './members';
+import { revisionsRouter } from './revisions';
 import { scenesRouter } from './scenes';
 
 export const apiRouter = router({
@@ -10,6 +11,7 @@ export const apiRouter = router({
   auth: authRouter,
   map: mapRouter,
   members: membersRouter,
+  revisions: revisionsRouter,
   scenes: scenesRouter,
 });
 
