@@ -6,6 +6,7 @@ import { createDatabase } from '@basswood/db';
 import { createDiskFileStore, startServer, systemClock, type Services } from '@basswood/server';
 import { pino } from 'pino';
 import { MAP_DATA_DIRECTORY, MIGRATIONS_DIRECTORY } from '../scripts/directories';
+import { buildPluginPackages } from '../scripts/plugin-packages';
 import { startLocalIdentityProvider } from '../test/stand-ins/identity-provider';
 import { createDatabaseIfMissing } from './database';
 import { seedSamples } from './seed';
@@ -26,6 +27,8 @@ interface Backend {
 export async function startDevelopmentBackend(options: BackendOptions): Promise<Backend> {
   const { databaseUrl, dataDirectory } = options;
   await createDatabaseIfMissing(databaseUrl);
+  const pluginsDirectory = join(dataDirectory, 'downloads');
+  await buildPluginPackages(pluginsDirectory);
   const identityProvider = await startLocalIdentityProvider(options.identityProvider);
   const services: Services = {
     db: createDatabase(databaseUrl),
@@ -42,6 +45,7 @@ export async function startDevelopmentBackend(options: BackendOptions): Promise<
     corsOrigin: '*',
     migrationsDirectory: MIGRATIONS_DIRECTORY,
     mapDataDirectory: MAP_DATA_DIRECTORY,
+    pluginsDirectory,
   });
   await seedSamples(server.context);
   return {

@@ -2,6 +2,7 @@ import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'tsup';
 import { MAP_DATA_DIRECTORY, MIGRATIONS_DIRECTORY, ROOT_DIRECTORY } from './directories';
+import { buildPluginPackages } from './plugin-packages';
 import { precompressDirectory } from './precompress';
 
 /** Bundled CommonJS dependencies load Node's modules with `require`, which an ES module lacks. */
@@ -28,5 +29,6 @@ export async function buildDistribution(outputDirectory: string, webDirectory: s
   await cp(MIGRATIONS_DIRECTORY, join(outputDirectory, 'migrations'), { recursive: true });
   await cp(MAP_DATA_DIRECTORY, join(outputDirectory, 'map-data'), { recursive: true });
   await cp(webDirectory, join(outputDirectory, 'web'), { recursive: true });
+  await buildPluginPackages(join(outputDirectory, 'plugins'));
   await precompressDirectory(join(outputDirectory, 'web'));
 }

@@ -1,0 +1,2 @@
+export { readIfc } from './read-ifc';
+export { writeIfc } from './write-ifc';

@@ -1,0 +1,1 @@
+context: zero-doc

@@ -1,0 +1,1 @@
+context: doc-project
