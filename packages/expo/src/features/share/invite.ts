@@ -1,13 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import { API_URL } from '~/lib/api-url';
-import { showToast } from '~/lib/toast';
-
-async function copyText(text: string, confirmation: string): Promise<void> {
-  if (await setStringAsync(text)) showToast(confirmation, 'success');
-  else showToast(`Could not copy ${text}`, 'error');
-}
+import { copyText } from '~/lib/clipboard';
 
 export function copyInviteCode(code: string): Promise<void> {
   return copyText(code, 'Code copied');
