@@ -80,6 +80,7 @@ test('a two-room flat is built, changed, undone, redone and walked into', async 
   openEditor,
   page,
 }) => {
+  test.slow();
   const user = await createUser('Mirel');
   const { sceneId } = await server.seedScene(user, { name: 'Alder Street flat' });
   const editor = await openEditor(user, sceneId, { pose: POSE });

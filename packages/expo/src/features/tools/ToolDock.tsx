@@ -158,10 +158,10 @@ function TurnedDock(): ReactElement {
 export function ToolDock(): ReactElement {
   const { isWide, isLandscape } = useLayout();
   const isTypingDimension = useStore(getValueEntryStore(useSession()), (entry) => entry !== null);
-  if (isWide) return <WideDock />;
+  const phoneDock = isLandscape ? <TurnedDock /> : <UprightDock />;
   return (
     <KeyboardStickyView pointerEvents="box-none" enabled={!isTypingDimension}>
-      {isLandscape ? <TurnedDock /> : <UprightDock />}
+      {isWide ? <WideDock /> : phoneDock}
     </KeyboardStickyView>
   );
 }

@@ -2,7 +2,7 @@ import { SIZES } from '@basswood/config/tokens';
 import type { ScreenPoint, ViewProjection } from '@basswood/core/camera';
 import { isFreeSnap } from '@basswood/core/snapping';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Pill } from '~/components/Pill';
 import { useCanEdit, useEditorState, useSession } from '~/features/editor/session/hooks';
@@ -49,7 +49,7 @@ function Centered({ point, children }: { point: ScreenPoint; children: ReactNode
   );
 }
 
-/** Stays where it opened: at its pill, or on a phone at the top, above the keyboard. */
+/** Stays where it opened: at its pill, or on a phone or tablet at the top, above the keyboard. */
 function EntrySlot({
   point,
   area,
@@ -60,8 +60,9 @@ function EntrySlot({
   children: ReactNode;
 }): ReactElement {
   const { isWide, width } = useLayout();
+  const opensAtPill = isWide && Platform.OS === 'web';
   const [box] = useState(() =>
-    clampPillBox({ ...(isWide && point ? point : { x: width / 2, y: 0 }), ...ENTRY_SIZE }, area),
+    clampPillBox({ ...(opensAtPill && point ? point : { x: width / 2, y: 0 }), ...ENTRY_SIZE }, area),
   );
   return (
     <View
