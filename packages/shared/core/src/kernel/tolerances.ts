@@ -21,8 +21,8 @@ export const CONTACT_MARGIN = FLUSH_TOLERANCE * MAX_TOLERANCE_SCALE;
 /** Planes that meet at a smaller angle, in radians, count as parallel: growth applies only between those. */
 export const PARALLEL_TOLERANCE = 0.004;
 
-/** An upper bound of the rounding error in a plane's offset, for each metre of distance from the origin. */
-export const RELATIVE_ROUNDING_ERROR = 1e-14;
+/** The least by which one volume outgrows another. It exceeds the rounding error of a plane. Scaled. */
+export const MIN_GROWTH_LEAD = 2e-11;
 
 /**
  * Returns the factor for the scaled tolerances of a volume at `world`. It doubles with the distance from the

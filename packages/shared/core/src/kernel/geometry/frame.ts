@@ -53,7 +53,7 @@ export function createOrientedBox(world: Transform, localBox: Box): OrientedBox 
 }
 
 /** Returns `|a| + |b| + |c|`. An interpreter pays more for a call to `Math.abs` than for a comparison. */
-export function sumMagnitudes(a: number, b: number, c: number): number {
+function sumMagnitudes(a: number, b: number, c: number): number {
   return (a < 0 ? -a : a) + (b < 0 ? -b : b) + (c < 0 ? -c : c);
 }
 

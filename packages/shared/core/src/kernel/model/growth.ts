@@ -3,9 +3,9 @@ import { getLineageId, hasOpening, type Volume } from '../../records';
 import { MAX_GROWTH } from '../tolerances';
 
 /**
- * Above every stored nesting: an opening cuts at the highest nesting that it crosses, so it cuts everything.
+ * Other volumes grow less than this: an opening cuts at the highest nesting that it crosses, so it cuts all.
  */
-const OPENING_NESTING = 1001;
+const MIN_OPENING_GROWTH = 0.98 * MAX_GROWTH;
 
 /** Returns a value in [0, 1) that is the same on every device (FNV-1a with a final mix). */
 function hashText(text: string): number {
@@ -32,7 +32,7 @@ function computePrecedence(volume: Volume): number {
 
 /** Increases with `rank` but stays under the limit, with the widest steps between the low, common ranks. */
 function toGrowth(rank: number): number {
-  return (MAX_GROWTH * (rank + 0.25)) / (rank + 1.25);
+  return (MIN_OPENING_GROWTH * (rank + 0.25)) / (rank + 1.25);
 }
 
 /**
@@ -41,7 +41,11 @@ function toGrowth(rank: number): number {
  * is the part that all volumes of one nesting and operation share.
  */
 export function computeGrowth(volume: Volume, isCut: boolean): { growth: number; baseGrowth: number } {
-  const nesting = hasOpening(volume) ? OPENING_NESTING : (volume.nesting ?? 0);
-  const rank = 2 * nesting + (isCut ? 1 : 0);
-  return { growth: toGrowth(rank + 0.08 * computePrecedence(volume)), baseGrowth: toGrowth(rank) };
+  const precedence = computePrecedence(volume);
+  if (hasOpening(volume)) {
+    const growth = MIN_OPENING_GROWTH + (MAX_GROWTH - MIN_OPENING_GROWTH) * precedence;
+    return { growth, baseGrowth: MIN_OPENING_GROWTH };
+  }
+  const rank = 2 * (volume.nesting ?? 0) + (isCut ? 1 : 0);
+  return { growth: toGrowth(rank + 0.08 * precedence), baseGrowth: toGrowth(rank) };
 }

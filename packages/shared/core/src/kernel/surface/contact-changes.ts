@@ -1,11 +1,12 @@
 import type { Box } from '../geometry/box';
 import type { Body } from '../model/body';
+import { MIN_GROWTH_LEAD } from '../tolerances';
 import { localizeContacts, type Contact, type LocalContact } from './contact';
 
 /** With more changes than this, evaluating the whole cell is quicker than working out what they affect. */
 const MAX_CHANGE_COUNT = 24;
 /** Planes that differ by less than this, in metres, differ by rounding only. */
-const ROUNDING_TOLERANCE = 1e-11;
+const ROUNDING_TOLERANCE = MIN_GROWTH_LEAD / 4;
 
 function areEquivalent(a: LocalContact, b: LocalContact): boolean {
   const isSameVolume =

@@ -1,12 +1,9 @@
-import { sumMagnitudes } from '../geometry/frame';
 import type { LineList } from '../geometry/tagged-polygon';
 import { outranks, type Body } from '../model/body';
-import { CLIP_TOLERANCE, CONTACT_MARGIN, PARALLEL_TOLERANCE, RELATIVE_ROUNDING_ERROR } from '../tolerances';
+import { CLIP_TOLERANCE, CONTACT_MARGIN, MIN_GROWTH_LEAD, PARALLEL_TOLERANCE } from '../tolerances';
 import type { LocalContact } from './contact';
 import { createRectangle, projectBox, type Face, type Rectangle } from './face';
 
-/** A growth lead above this exceeds the rounding error anywhere within the distance limit. */
-const SAFE_GROWTH_LEAD = 2e-9;
 const MAX_PARALLEL_SQUARED_SLOPE = PARALLEL_TOLERANCE ** 2;
 
 // Most contacts miss a face or cover all of it. These shared values save allocating anything for those.
@@ -24,10 +21,6 @@ export interface Cover {
   material: Body | null;
 }
 
-function measureReach({ box }: Body): number {
-  return sumMagnitudes(box[0], box[1], box[2]) + sumMagnitudes(box[3], box[4], box[5]);
-}
-
 /** Returns how much growth adds to the distance of a face of `host` from a parallel plane of `other`. */
 function measureGrowthShift(host: Body, other: Body, isSameDirection: boolean): number {
   const scale = host.toleranceScale > other.toleranceScale ? host.toleranceScale : other.toleranceScale;
@@ -35,9 +28,9 @@ function measureGrowthShift(host: Body, other: Body, isSameDirection: boolean): 
   // Seen from `other` the lead is the exact opposite. It is never lost in rounding, so one face alone
   // survives.
   const lead = host.getGrowth(scale) - other.getGrowth(scale);
-  if (lead > SAFE_GROWTH_LEAD || lead < -SAFE_GROWTH_LEAD) return lead;
-  const size = Math.max(Math.abs(lead), RELATIVE_ROUNDING_ERROR * (measureReach(host) + measureReach(other)));
-  return outranks(host, other) ? size : -size;
+  const minLead = MIN_GROWTH_LEAD * scale;
+  if (lead > minLead || lead < -minLead) return lead;
+  return outranks(host, other) ? minLead : -minLead;
 }
 
 /** Returns the lines that the planes of `contact` draw across `face`, or null when one excludes all of it. */
