@@ -4,17 +4,11 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { unzipSync } from 'fflate';
 import { extract } from 'tar';
+import { PLUGIN_DOWNLOADS } from '~/features/revisions/plugin-downloads';
 import { ROOT_DIRECTORY } from '../../scripts/directories';
 
 const runProgram = promisify(execFile);
 const HOSTS_DIRECTORY = join(import.meta.dirname, 'hosts');
-const FILE_NAMES = {
-  revit: 'basswood-revit.zip',
-  rhino: 'basswood-rhino.zip',
-  sketchup: 'basswood-sketchup.rbz',
-  unity: 'basswood-unity.tgz',
-  bim360: 'basswood-bim360.tgz',
-};
 
 export interface HostReport {
   messages: string[];
@@ -36,9 +30,10 @@ async function unpackDownload(url: string, directory: string): Promise<void> {
   }
 }
 
-/** Downloads every package from the server, and unpacks it under `directory`. */
+/** Downloads every package that the app offers, and unpacks it under `directory`. */
 export async function installPlugins(serverUrl: string, directory: string) {
-  for (const [host, fileName] of Object.entries(FILE_NAMES)) {
+  for (const { fileName } of PLUGIN_DOWNLOADS) {
+    const [, host] = fileName.split(/[-.]/);
     await unpackDownload(`${serverUrl}/downloads/${fileName}`, join(directory, host));
   }
   await mkdir(join(directory, 'node_modules'));

@@ -148,6 +148,14 @@ describe.each(HOSTS)('$host', ({ host, forms, ...axes }) => {
   });
 });
 
+test('a wall that Revit refuses is rolled back, added as a family and reported', async () => {
+  const { key } = await createPublishedScene(server);
+  const { messages, objects } = await plugins.runHost('revit', key, ['Connect', 'RefuseOpenings', 'Pull']);
+
+  expect(messages.at(-1)).toContain('Wall came in a simpler form: The opening is not valid.');
+  expect(objects).toHaveLength(6);
+});
+
 test.each(['rhino', 'sketchup'])('%s returns sketch lines', async (host) => {
   const scene = await createPublishedScene(server);
   await plugins.runHost(host, scene.key, ['Connect', 'Pull', 'Push']);

@@ -79,6 +79,12 @@ describe('a running distribution', () => {
     expect((await fetch(`${server.url}/api/health`, { method })).status).toBe(200);
   });
 
+  test('serves a plugin package as a download', async () => {
+    const response = await fetch(`${server.url}/downloads/basswood-revit.zip`);
+    expect(response.headers.get('Content-Disposition')).toBe('attachment');
+    expect(await response.text()).toContain('Basswood.extension/lib/basswood_client.py');
+  });
+
   test('signs a user in with a code sent over SMTP', async () => {
     const user = await signInByEmail(server.url, smtpServer.inbox, createEmail(), 'Aino');
     expect(smtpServer.inbox.messages.at(-1).text).toContain('From: Basswood <basswood@example.com>');

@@ -41,7 +41,8 @@ def create_wall(document, wall_form):
     basic_types = [entry for entry in list_elements(document, DB.WallType) if entry.Kind == DB.WallKind.Basic]
     wall_type = find_or_create_type(basic_types, wall_form["thickness"])
     level, offset = find_level(document, wall_form["start"][2])
-    center_line = DB.Line.CreateBound(create_point(wall_form["start"]), create_point(wall_form["end"]))
+    start, end = [create_point(wall_form[name]) - DB.XYZ(0, 0, offset) for name in ("start", "end")]
+    center_line = DB.Line.CreateBound(start, end)
     height = convert_to_feet(wall_form["height"])
     wall = DB.Wall.Create(document, center_line, wall_type.Id, level.Id, height, offset, False, False)
     # A join would change the wall's length.

@@ -16,7 +16,7 @@ import { readRevisionFile } from './revision-file';
 import { findRevisions, recordRevision } from './revision-store';
 
 /** Another person's edit waits for one slice at each of its database round trips. */
-const TASK_OPTIONS = { sliceMs: 4 };
+const TASK_OPTIONS = { sliceMs: 5 };
 
 export async function publishOption(
   context: ServerContext,

@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
+import { setImmediate } from 'node:timers/promises';
 import type { RevisionContents } from '@basswood/formats/revision';
-import type { FileStore } from '../files/file-store';
+import type { ByteChunks, FileStore } from '../files/file-store';
 
 // A revision file has one JSON record on each line, so that neither writing nor reading it stalls the event
 // loop. The first line is a header with the length of each list, and the lists follow in this order.
@@ -11,12 +12,14 @@ const CHUNK_CHARACTERS = 64 * 1024;
 type ListName = (typeof LIST_NAMES)[number];
 type FileHeader = Record<ListName | 'version', number>;
 
-export function* encodeInChunks(texts: Iterable<string>): Generator<Uint8Array> {
+/** Lets the event loop run between chunks, which a consumer with a large buffer would not. */
+export async function* encodeInChunks(texts: Iterable<string>): ByteChunks {
   let chunk = '';
   for (const text of texts) {
     if (chunk.length >= CHUNK_CHARACTERS) {
       yield Buffer.from(chunk);
       chunk = '';
+      await setImmediate();
     }
     chunk += text;
   }

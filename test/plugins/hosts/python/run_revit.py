@@ -45,6 +45,7 @@ class FamilyDocument(Document):
 
 
 class Project(Document):
+    accepts_openings = True
     Application = SimpleNamespace(FamilyTemplatePath=package_directory, NewFamilyDocument=FamilyDocument)
 
     def __init__(self):
@@ -70,6 +71,7 @@ class Project(Document):
         return DB.FamilyInstance(self, form=form, faces=translate_faces(shape.faces, point))
 
     def NewOpening(self, wall, first_corner, second_corner):
+        assert self.accepts_openings, "The opening is not valid."
         wall.openings.append((first_corner, second_corner))
 
 
@@ -101,6 +103,8 @@ sys.path.append(str(extension_directory / "lib"))
 for step in steps:
     if step == "Edit":
         edit_model()
+    elif step == "RefuseOpenings":
+        project.accepts_openings = False
     else:
         runpy.run_path(str(next(extension_directory.glob("*.tab/*.panel/%s.pushbutton/script.py" % step))))
 

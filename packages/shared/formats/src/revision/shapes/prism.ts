@@ -57,8 +57,10 @@ function measurePerimeter(rings: Ring[]): number {
 
 /** True when the triangle's projection on the plane of `frame` has no width. */
 function isSide({ corners, normal, area }: MeshTriangle, frame: PlaneFrame): boolean {
+  const doubleProjectedArea = 2 * area * Math.abs(dotVectors(normal, frame.normal));
+  if (doubleProjectedArea <= SHAPE_TOLERANCE ** 2) return true;
   const projectedLength = measurePerimeter([corners.map((corner) => projectToFrame(frame, corner))]) / 2;
-  return 2 * area * Math.abs(dotVectors(normal, frame.normal)) <= SHAPE_TOLERANCE * projectedLength;
+  return doubleProjectedArea <= SHAPE_TOLERANCE * projectedLength;
 }
 
 /** A finely divided leaning shape passes every other test. */

@@ -1,33 +1,39 @@
 import {
   addVectors,
+  dotVectors,
   measureLength,
+  normalizeVector,
   scaleVector,
   subtractVectors,
-  computeBounds,
   type Vec3,
 } from '@basswood/core/math';
+import { computeExtent, createPlaneFrame, projectToFrame } from '@basswood/core/section';
 import Flatbush from 'flatbush';
 import { Triangle, Vector3 } from 'three';
 import { computeCoordinateBounds } from '../../geometry';
 import type { PayloadMesh } from '../types';
 import { listMeshTriangles, listTriangleCorners, SHAPE_TOLERANCE, type MeshTriangle } from './triangles';
 
-function measureTriangleDistance({ corners }: MeshTriangle, point: Vec3): number {
+/** Triangles are indexed in 2D. From this oblique direction, neither floors nor facades are seen edge on. */
+const INDEX_FRAME = createPlaneFrame({ normal: normalizeVector([3, 4, 5]), offset: 0 });
+
+function isOnTriangle({ corners, normal }: MeshTriangle, point: Vec3): boolean {
+  if (Math.abs(dotVectors(normal, point) - dotVectors(normal, corners[0])) > SHAPE_TOLERANCE) return false;
   const [a, b, c, target] = [...corners, point].map((coordinates) => new Vector3(...coordinates));
-  return new Triangle(a, b, c).closestPointToPoint(target, new Vector3()).distanceTo(target);
+  return (
+    new Triangle(a, b, c).closestPointToPoint(target, new Vector3()).distanceTo(target) <= SHAPE_TOLERANCE
+  );
 }
 
 /** Tests corners and centroids. Corners alone would miss an opening that was filled or slid along its wall. */
 function liesOnSurface(triangles: MeshTriangle[], offset: Vec3, surface: MeshTriangle[]): boolean {
   const tree = new Flatbush(surface.length);
   for (const { corners } of surface) {
-    const { min, max } = computeBounds(corners)!;
-    tree.add(
-      min[0] - SHAPE_TOLERANCE,
-      min[1] - SHAPE_TOLERANCE,
-      max[0] + SHAPE_TOLERANCE,
-      max[1] + SHAPE_TOLERANCE,
+    const { min, max } = computeExtent(
+      corners.map((corner) => projectToFrame(INDEX_FRAME, corner)),
+      SHAPE_TOLERANCE,
     );
+    tree.add(...min, ...max);
   }
   tree.finish();
   const centroids = triangles.map(({ corners }) =>
@@ -38,8 +44,8 @@ function liesOnSurface(triangles: MeshTriangle[], offset: Vec3, surface: MeshTri
   );
   return centroids.concat(listTriangleCorners(triangles)).every((sample) => {
     const point = addVectors(sample, offset);
-    const candidates = tree.search(point[0], point[1], point[0], point[1]);
-    return candidates.some((index) => measureTriangleDistance(surface[index], point) <= SHAPE_TOLERANCE);
+    const [x, y] = projectToFrame(INDEX_FRAME, point);
+    return tree.search(x, y, x, y).some((index) => isOnTriangle(surface[index], point));
   });
 }
 
