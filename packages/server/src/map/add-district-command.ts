@@ -3,11 +3,13 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { nameSchema } from '@basswood/core/records';
 import { createDatabase } from '@basswood/db';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { describeError } from '../process';
 import { addDistrict, readDistrictFile } from './districts';
 import { formatImportReport } from './import-report';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost/basswood';
+const DATABASE_HINT = 'Check DATABASE_URL, and start the server once so that it creates its tables.';
 const USAGE = 'Usage: npm run map:add -- FILE.geojson [--name "District name"]';
 
 async function runCommand(): Promise<void> {
@@ -35,6 +37,8 @@ async function runCommand(): Promise<void> {
 try {
   await runCommand();
 } catch (error) {
-  console.error(describeError(error));
+  // The message of a failed query lists every parameter, which here is the whole district.
+  const isQueryError = error instanceof DrizzleQueryError;
+  console.error(isQueryError ? `${describeError(error.cause)}\n${DATABASE_HINT}` : describeError(error));
   process.exitCode = 1;
 }

@@ -8,6 +8,9 @@ import { Dialog } from '~/components/Dialog';
 import { MAX_YEAR, MIN_YEAR, type DateFieldProps } from './date-field-props';
 import { FieldButton } from './FieldButton';
 
+/** The iOS calendar keeps its own width, which on a phone needs the dialog's padding on both sides. */
+const CALENDAR_STYLE = { alignSelf: 'center' } as const;
+
 export function DateField({ date, onChange }: DateFieldProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
@@ -39,7 +42,13 @@ export function DateField({ date, onChange }: DateFieldProps): ReactElement {
       />
       {isDialogOpen && (
         <Dialog title="Date" onClose={closeDialog}>
-          <DateTimePicker {...pickerProps} display="inline" themeVariant="light" accentColor={COLORS.ink} />
+          <DateTimePicker
+            {...pickerProps}
+            display="inline"
+            themeVariant="light"
+            accentColor={COLORS.ink}
+            style={CALENDAR_STYLE}
+          />
           <Button label="Done" variant="primary" onPress={closeDialog} />
         </Dialog>
       )}

@@ -1,6 +1,7 @@
 import type { DisplayChunk } from '../kernel';
 import type { Bounds, Vec3 } from '../math';
 import { createRangeNode, UNITS_PER_METRE } from './occluder-tree';
+import { mapSurfaces } from './polygons';
 
 /** Faces that point further down than this never get more than a glancing sun, and are left uncolored. */
 const MIN_NORMAL_Z = -0.9;
@@ -35,20 +36,12 @@ function createFace(
 }
 
 function createFaces(chunk: DisplayChunk): ChunkFace[] {
-  const faces: ChunkFace[] = [];
-  let polygonIndex = 0;
-  let vertexIndex = 0;
-  for (const surface of chunk.surfaces) {
-    const firstVertex = vertexIndex;
-    const polygonSizes: number[] = [];
-    while (vertexIndex < firstVertex + surface.vertexCount) {
-      polygonSizes.push(chunk.polygonSizes[polygonIndex]);
-      vertexIndex += chunk.polygonSizes[polygonIndex++];
-    }
-    if (chunk.normals[firstVertex * 3 + 2] < MIN_NORMAL_Z) continue;
-    faces.push(createFace(chunk, firstVertex, surface.vertexCount, polygonSizes));
-  }
-  return faces;
+  return mapSurfaces(chunk, (firstVertex, vertexCount, firstPolygon, endPolygon) => {
+    if (chunk.normals[firstVertex * 3 + 2] < MIN_NORMAL_Z) return null;
+    return createFace(chunk, firstVertex, vertexCount, [
+      ...chunk.polygonSizes.subarray(firstPolygon, endPolygon),
+    ]);
+  }).filter((face) => face !== null);
 }
 
 /** Returns the faces of `chunk` that can receive sun. */

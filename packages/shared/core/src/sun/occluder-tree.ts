@@ -178,8 +178,14 @@ export function splitNode(node: OccluderNode, items: readonly OccluderNode[]): v
   const { axis, doubleCenter } = chooseSplit(items);
   const lowerItems: OccluderNode[] = [];
   let upperItems: OccluderNode[] = [];
+  let lowerCount = 0;
+  // This loop avoids calls, which cost more than its arithmetic on an engine without a JIT.
   for (let index = 0; index < items.length; index++) {
-    (getDoubleCenter(items[index], axis) <= doubleCenter ? lowerItems : upperItems).push(items[index]);
+    const item = items[index];
+    const itemCenter =
+      axis === 0 ? item.minX + item.maxX : axis === 1 ? item.minY + item.maxY : item.minZ + item.maxZ;
+    if (itemCenter <= doubleCenter) lowerItems[lowerCount++] = item;
+    else upperItems[index - lowerCount] = item;
   }
   // Items with one common center are halved by count.
   if (upperItems.length === 0) upperItems = lowerItems.splice(items.length >> 1);

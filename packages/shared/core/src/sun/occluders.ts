@@ -7,6 +7,7 @@ import {
   type OccluderMesh,
   type OccluderNode,
 } from './occluder-tree';
+import { mapSurfaces } from './polygons';
 import type { Task } from '../tasks';
 
 /** Bounds the work of one lazy split in an imported model. */
@@ -35,6 +36,14 @@ function findBodyId({ surfaces }: DisplayChunk, vertexIndex: number): string {
   return surfaces.find((surface) => (vertexEnd += surface.vertexCount) > vertexIndex)!.bodyId;
 }
 
+function listLeaves(mesh: OccluderMesh, firstVertex: number, polygonSizes: Uint16Array): OccluderNode[] {
+  const leaves: OccluderNode[] = [];
+  for (let index = 0, vertex = firstVertex; index < polygonSizes.length; vertex += polygonSizes[index++]) {
+    leaves.push(createLeafNode(mesh, vertex, polygonSizes[index]));
+  }
+  return leaves;
+}
+
 function createChunkNode(chunk: DisplayChunk): OccluderNode {
   const mesh: OccluderMesh = {
     origin: chunk.origin,
@@ -42,15 +51,15 @@ function createChunkNode(chunk: DisplayChunk): OccluderNode {
     isClosed: true,
     getSource: (vertexIndex) => ({ kind: 'volume', id: findBodyId(chunk, vertexIndex) }),
   };
-  return createDeferredNode(chunk.bounds, () => {
-    const leaves: OccluderNode[] = [];
-    let firstVertex = 0;
-    for (const vertexCount of chunk.polygonSizes) {
-      leaves.push(createLeafNode(mesh, firstVertex, vertexCount));
-      firstVertex += vertexCount;
-    }
-    return leaves;
-  });
+  return createDeferredNode(chunk.bounds, () =>
+    mapSurfaces(chunk, (firstVertex, vertexCount, firstPolygon, endPolygon) => {
+      if (endPolygon - firstPolygon === 1) return createLeafNode(mesh, firstVertex, vertexCount);
+      const node = createRangeNode(mesh, firstVertex, vertexCount);
+      node.listItems = () =>
+        listLeaves(mesh, firstVertex, chunk.polygonSizes.subarray(firstPolygon, endPolygon));
+      return node;
+    }),
+  );
 }
 
 function* createModelNode({ referenceId, positions }: ModelTriangles): Task<Occluders> {

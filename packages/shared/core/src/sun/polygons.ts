@@ -1,3 +1,4 @@
+import type { DisplayChunk } from '../kernel';
 import {
   addVectors,
   crossVectors,
@@ -16,6 +17,21 @@ export interface VertexBuffer {
   origin: Vec3;
   /** Relative to `origin`. */
   positions: Float32Array;
+}
+
+/** Returns what `convert` makes of each surface's ranges of vertices and polygons. */
+export function mapSurfaces<Value>(
+  { surfaces, polygonSizes }: DisplayChunk,
+  convert: (firstVertex: number, vertexCount: number, firstPolygon: number, endPolygon: number) => Value,
+): Value[] {
+  let endPolygon = 0;
+  let endVertex = 0;
+  return surfaces.map(({ vertexCount }) => {
+    const firstVertex = endVertex;
+    const firstPolygon = endPolygon;
+    while (endVertex < firstVertex + vertexCount) endVertex += polygonSizes[endPolygon++];
+    return convert(firstVertex, vertexCount, firstPolygon, endPolygon);
+  });
 }
 
 /** Returns world coordinates. */
