@@ -10,9 +10,10 @@ import {
   listCreases,
   listDisplayEdges,
   listTriangles,
+  measureMeshArea,
   measureMeshVolume,
 } from '../../support/mesh';
-import { addRandomProfile, createMixedHeap, listSeeds } from './fixtures';
+import { addRandomProfile, createMixedHeap, listSeeds, measureSolid } from './fixtures';
 
 /** Null turns the volumes freely. The other levels straddle each of the kernel's tolerances. */
 const NOISE_LEVELS = [
@@ -84,6 +85,13 @@ describe('heaps', { timeout: Infinity }, () => {
     for (const seed of listSeeds(NOISE_LEVELS.length)) {
       const noise = NOISE_LEVELS[seed % NOISE_LEVELS.length];
       expectManifoldVolume(createMixedHeap(seed, 12, noise), 1e-4, `seed ${seed}, noise ${noise}`);
+    }
+  });
+
+  it('gain no false surface from closing their cracks', () => {
+    for (const seed of listSeeds(20)) {
+      const solid = evaluateOption(createMixedHeap(seed, 12, 3e-5));
+      expect(measureMeshArea(solid.toMesh()), `seed ${seed}`).toBeCloseTo(measureSolid(solid).area, 1);
     }
   });
 

@@ -3,7 +3,7 @@ import type { Volume } from '../records';
 import { padBox, toBounds, toBox } from './geometry/box';
 import { measurePolygonArea } from './geometry/polygon';
 import { buildClosedMesh } from './mesh/closed-mesh';
-import { getMaxToleranceScale, outranks, type Body } from './model/body';
+import { getMaxToleranceScale, outranks } from './model/body';
 import { BodyIndex } from './model/body-index';
 import { BodyStore, EVALUATION_FAILURE_REASON } from './model/body-store';
 import { ChangeLog } from './model/change-log';

@@ -18,7 +18,7 @@ import {
 } from './profile';
 import type { PlaneFrame } from './tagged-polygon';
 
-export type PrismShape = Pick<Volume, 'dims' | 'profile' | 'holes'>;
+type PrismShape = Pick<Volume, 'dims' | 'profile' | 'holes'>;
 
 /** A convex part of a prism, in world space. */
 export interface Piece {

@@ -1,4 +1,3 @@
-import type { Vec3 } from '../../math';
 import type { Polygon } from './polygon';
 
 /**

@@ -6,6 +6,8 @@ import type { WeldedPolygons } from './weld';
  * error.
  */
 const FIRST_PASS_WIDTH = 1e-9;
+/** In metres. No crack is this wide. */
+const MAX_BRIDGE_LENGTH = 0.01;
 
 /** An edge of a polygon, linked to the next one round that polygon. */
 export interface HalfEdge {
@@ -45,10 +47,33 @@ class Stitcher {
     let vertices = this.openEdges.map((_, vertex) => vertex);
     // Narrow gaps go first, so that each edge meets its true counterpart.
     for (let maxWidth = FIRST_PASS_WIDTH; vertices.length > 0; maxWidth *= 4) {
-      const pending = vertices.slice();
-      while (pending.length > 0) this.closeGapAt(pending.pop()!, maxWidth, pending);
+      this.zipFrom(vertices.slice(), maxWidth);
       vertices = vertices.filter((vertex) => this.openEdges[vertex].length > 0);
+      const isCrackWidth = maxWidth > this.maxSplitWidth && maxWidth < MAX_BRIDGE_LENGTH;
+      if (isCrackWidth) this.bridgeCracks(vertices, maxWidth);
     }
+  }
+
+  private zipFrom(pending: number[], maxWidth: number): void {
+    while (pending.length > 0) this.closeGapAt(pending.pop()!, maxWidth, pending);
+  }
+
+  /** A crack that runs right round a part has no tip. One thin triangle across it gives the zip a start. */
+  private bridgeCracks(vertices: number[], maxWidth: number): void {
+    const { positions, openEdges } = this;
+    vertices.sort((a, b) => positions[3 * a] - positions[3 * b]);
+    vertices.forEach((vertex, index) => {
+      const maxX = positions[3 * vertex] + maxWidth;
+      for (let next = index + 1; next < vertices.length && positions[3 * vertices[next]] <= maxX; next++) {
+        const opposite = vertices[next];
+        const incoming = openEdges[vertex].find((edge) => edge.end === vertex);
+        if (!incoming) return;
+        if (incoming.start === opposite || openEdges[opposite].length === 0) continue;
+        if (measureSquaredLength(positions, vertex, opposite) > maxWidth * maxWidth) continue;
+        this.addPolygon([vertex, incoming.start, opposite]);
+        this.zipFrom([incoming.start, opposite], maxWidth);
+      }
+    });
   }
 
   private addPolygon(loop: number[]): void {

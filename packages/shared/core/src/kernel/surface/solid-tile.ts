@@ -10,7 +10,7 @@ import { removeSeams } from './seams';
 import { copyFace, createTile, FaceWriter, type Tile } from './tile';
 
 /** A cell's earlier tile, and the contacts that have come or gone since. */
-export interface TileHistory {
+interface TileHistory {
   tile: Tile;
   changes: LocalContact[];
 }
