@@ -15,7 +15,7 @@ import { weldVertices } from './weld-vertices';
 
 type Attribute = BufferAttribute | InterleavedBufferAttribute;
 
-export interface SourceGeometry {
+interface SourceGeometry {
   positions: Float32Array;
   indices: ArrayLike<number>;
   uvs?: Attribute;

@@ -14,7 +14,7 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('The signal was aborted.');
 }
 
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
