@@ -13,7 +13,7 @@ import {
 } from '../records';
 import { suggestOptionName } from './option-names';
 
-export interface OptionSource {
+interface OptionSource {
   document: SceneDocument;
   option: Option;
   solid: OptionSolid;

@@ -120,7 +120,7 @@ function partitionByColumn(polygon: Polygon, cutVolume: CutVolume, z: number): P
   return partitionPolygons([polygon], masks);
 }
 
-export interface CoverPartition extends Partition {
+interface CoverPartition extends Partition {
   /** False when only the cuts that reach the top of the volume were needed. */
   hasSearchedColumns: boolean;
 }

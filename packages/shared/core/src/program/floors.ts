@@ -23,7 +23,7 @@ export function getFloorHeight(volume: Pick<Volume, 'floorHeight'>): number {
   return volume.floorHeight ?? DEFAULT_FLOOR_HEIGHT;
 }
 
-export function countFloors(height: number, floorHeight: number): number {
+function countFloors(height: number, floorHeight: number): number {
   return Math.max(1, Math.floor((height + FLOOR_TOLERANCE) / floorHeight + 1e-9));
 }
 

@@ -10,7 +10,7 @@ import type { OptionSolid, PlacedVolume } from '../kernel';
 import { toBox, type Box } from '../kernel/geometry/box';
 import type { Ring } from '../math';
 import { isSolidVolume } from '../records';
-import { createCutVolume, measureTop, partitionByCover, SURFACE_DEPTH, type CutVolume } from './cut-volume';
+import { createCutVolume, measureTop, partitionByCover, SURFACE_DEPTH } from './cut-volume';
 import { getUncutFootprint } from './ranking';
 import { measureAreaOnSite } from './site';
 

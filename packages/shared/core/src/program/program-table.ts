@@ -13,7 +13,7 @@ export interface AreaSummary extends AreaBreakdown {
   volumes: readonly VolumeArea[];
 }
 
-export interface ProgramRow extends AreaSummary {
+interface ProgramRow extends AreaSummary {
   type: ProgramType;
 }
 
