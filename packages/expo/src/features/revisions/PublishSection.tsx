@@ -13,7 +13,7 @@ export function PublishSection({ optionId }: { optionId: string }): ReactElement
       {canEdit && <PublishButton optionId={optionId} />}
       <Text variant="caption">
         {canEdit
-          ? 'Records a revision that Revit, Rhino, SketchUp, Unity and BIM 360 can pull.'
+          ? 'Records a revision that Revit, Rhino, SketchUp, Unity and BIM\u00A0360 can pull.'
           : 'Only the owner and editors can publish.'}
       </Text>
       <Button
