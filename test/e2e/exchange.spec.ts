@@ -179,7 +179,9 @@ test('a model is moved, sketched on, cut by a section and hidden', async ({
   await addToScene(editor);
 
   await waitForCameraRest(editor);
-  await editor.drag([0, 0, 1.5], [1, 0, 1.5]);
+  const [endPoint] = await editor.projectPoints([[1, 0, 1.5]]);
+  // The drag ends with a small move, as a hand's does.
+  await editor.drag([0, 0, 1.5], [0.95, 0, 1.5], () => editor.pointer.move(endPoint));
   const listOrigins = async () =>
     [...(await readDocument()).references.values()].map(({ transform }) => getOrigin(transform));
   await expect.poll(listOrigins).toEqual([[1, 0, 0]]);
