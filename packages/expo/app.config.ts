@@ -19,6 +19,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: COLORS.paper },
+    // Expo's template requests it, but the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/logo.png', lang: 'en-GB', themeColor: COLORS.paper },
   plugins: [

@@ -10,6 +10,9 @@ import { queryClient } from '~/lib/query-client';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import { prepareApp } from './prepare-app';
 
+/** Under a right-to-left system language Android swaps `left` and `right`, which would move labels off the model. */
+const ROOT_STYLE = { flex: 1, direction: 'ltr' } as const;
+
 export function App(): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
 
@@ -19,7 +22,7 @@ export function App(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView onLayout={SplashScreen.hide}>
+    <GestureHandlerRootView style={ROOT_STYLE} onLayout={SplashScreen.hide}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
