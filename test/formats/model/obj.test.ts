@@ -59,6 +59,16 @@ test.each([
   expect(measureMeshVolume(toWorldMesh(object))).toBeCloseTo(1, 9);
 });
 
+test('wrapped lines, indices and the material carry through a long file', async () => {
+  const faceLines = 'f 5 \\\r\n6 \\\r\n7 -1\r\n'.repeat(10_000);
+  const { object, chunks } = await readObj(
+    `usemtl Old brick\n${CUBE_OBJ}${faceLines}`,
+    createMtl('Kd 1 0 0'),
+  );
+  expect(measureMeshArea(toWorldMesh(object))).toBe(10_006);
+  expect(chunks.map(({ material }) => material.color)).toEqual([[1, 0, 0]]);
+});
+
 test('survey coordinates keep their millimetres', async () => {
   const { bounds } = await readObj(
     'v 25496123.001 6672456.002 0\nv 25496124.003 6672456.002 0\nv 25496123.001 6672457.004 0\nf 1 2 3',

@@ -6,7 +6,9 @@ import { chooseLocalOrigin } from '../local-origin';
 import { ObjBatchWriter, type FaceCorner } from './obj-batches';
 import { triangulateFace } from './triangulate-face';
 
-const LINES_PER_STEP = 2000;
+/** Decoding a block at a time avoids a second copy of the file in memory. */
+const BLOCK_BYTES = 64 * 1024;
+const LINE_FEED = 0x0a;
 const COLORED_VERTEX_VALUE_COUNT = 6;
 
 export interface NormalizedObj {
@@ -29,13 +31,14 @@ function parseDecimal(text: string): number {
 }
 
 /** Scanners write channels from 0 to 255, and other programs from 0 to 1. */
-function formatColor(channels: number[]): string {
+function normalizeColor(channels: number[]): number[] {
   const maxValue = channels.some((channel) => channel > 1) ? 255 : 1;
-  return channels.map((channel) => ` ${channel / maxValue}`).join('');
+  return channels.map((channel) => channel / maxValue);
 }
 
 class ObjNormalizer {
-  lineNumber = 0;
+  private lineNumber = 0;
+  private continuedText = '';
   private readonly libraryPaths = new Set<string>();
   private readonly materialNames = new Set<string>();
   private readonly coordinates: number[] = [];
@@ -43,7 +46,17 @@ class ObjNormalizer {
   private origin: Vec3 | null = null;
   private triangleCount = 0;
 
-  addStatement(statement: string): void {
+  addLine(line: string): void {
+    this.lineNumber++;
+    if (line.endsWith('\\') && !line.startsWith('#')) {
+      this.continuedText += `${line.slice(0, -1)} `;
+      return;
+    }
+    this.addStatement((this.continuedText + line).trim());
+    this.continuedText = '';
+  }
+
+  private addStatement(statement: string): void {
     const keywordEnd = statement.search(/\s|$/);
     const argument = statement.slice(keywordEnd).trimStart();
     switch (statement.slice(0, keywordEnd)) {
@@ -80,8 +93,9 @@ class ObjNormalizer {
     this.origin ??= chooseLocalOrigin(point);
     const [x, y, z] = subtractVectors(point, this.origin);
     this.coordinates.push(x, y, z);
-    const colorText = values.length >= COLORED_VERTEX_VALUE_COUNT ? formatColor(values.slice(3, 6)) : '';
-    this.writer.positions.statements.push(`v ${x} ${y} ${z}${colorText}`);
+    const color = values.length >= COLORED_VERTEX_VALUE_COUNT ? normalizeColor(values.slice(3, 6)) : [];
+    // A template literal would keep each of its parts in memory.
+    this.writer.positions.statements.push(['v', x, y, z, ...color].join(' '));
   }
 
   /** Reads `position/uv/normal`. Normals are computed from the faces instead. */
@@ -123,19 +137,20 @@ class ObjNormalizer {
  * Rewrites an OBJ file as texts that three's loader reads correctly. On its own, that loader fans concave faces, draws
  * a whole object as lines if it has one `l` statement, and turns a bad index into NaN.
  */
-export function* normalizeObj(text: string): Task<NormalizedObj> {
+export function* normalizeObj(bytes: Uint8Array): Task<NormalizedObj> {
   const normalizer = new ObjNormalizer();
-  let continuedText = '';
-  for (const match of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
-    const line = match[1].trim();
-    normalizer.lineNumber++;
-    if (line.endsWith('\\') && !line.startsWith('#')) {
-      continuedText += `${line.slice(0, -1)} `;
-    } else {
-      normalizer.addStatement((continuedText + line).trim());
-      continuedText = '';
-    }
-    if (normalizer.lineNumber % LINES_PER_STEP === 0) yield match.index / text.length;
+  const decoder = new TextDecoder();
+  let blockStart = 0;
+  while (blockStart < bytes.length) {
+    const lineFeedOffset = bytes.indexOf(LINE_FEED, blockStart + BLOCK_BYTES);
+    const blockEnd = lineFeedOffset < 0 ? bytes.length : lineFeedOffset + 1;
+    const lines = decoder.decode(bytes.subarray(blockStart, blockEnd)).split(/\r\n?|\n/);
+    if (lines[lines.length - 1] === '') lines.pop();
+    for (const line of lines) normalizer.addLine(line.trim());
+    blockStart = blockEnd;
+    yield blockEnd / bytes.length;
   }
+  // Ends a last statement that was left open by a backslash.
+  normalizer.addLine('');
   return normalizer.getResult();
 }

@@ -1,5 +1,5 @@
 /** Given a file at the triangle limit, three's loader blocks for seconds and takes over 500 MB. */
-const TRIANGLES_PER_BATCH = 5000;
+const TRIANGLES_PER_BATCH = 1000;
 /** three's loader would give the faces before the first `usemtl` that statement's material. */
 const UNNAMED_MATERIAL = '(unnamed)';
 
