@@ -60,7 +60,3 @@ export function convertVolume(cubicMetres: number, units: Units): number {
 export function formatArea(squareMetres: number, units: Units, decimals = 0): string {
   return `${formatNumber(convertArea(squareMetres, units), decimals)} ${units}²`;
 }
-
-export function formatVolume(cubicMetres: number, units: Units, decimals = 0): string {
-  return `${formatNumber(convertVolume(cubicMetres, units), decimals)} ${units}³`;
-}

@@ -14,7 +14,7 @@ export interface Raster {
 }
 
 /** In the units of x and y. Keeps a line from being hidden by the face that it lies on. */
-const LINE_DEPTH_BIAS = 2.5;
+const LINE_DEPTH_BIAS = 1.6;
 
 export function parseRgb(hexColor: string, brightness = 1): Rgb {
   return [1, 3, 5].map((start) => parseInt(hexColor.slice(start, start + 2), 16) * brightness) as Rgb;

@@ -21,6 +21,12 @@ export function WorldHandle({ point, onDrag, onRelease, children }: WorldHandleP
   // The handle moves under the pointer, so positions are derived from window coordinates.
   const [windowToCenter] = useState(() => createStore<ScreenPoint>(() => ({ x: 0, y: 0 })));
 
+  function reportDrag({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void {
+    const { x, y } = windowToCenter.getState();
+    const center = { x: absoluteX + x, y: absoluteY + y };
+    onDrag(pane.getRay(center), center);
+  }
+
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -28,12 +34,12 @@ export function WorldHandle({ point, onDrag, onRelease, children }: WorldHandleP
       const center = pane.projectPoint(point);
       if (center) windowToCenter.setState({ x: center.x - absoluteX, y: center.y - absoluteY });
     })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const { x, y } = windowToCenter.getState();
-      const center = { x: absoluteX + x, y: absoluteY + y };
-      onDrag(pane.getRay(center), center);
-    })
-    .onEnd(() => onRelease?.());
+    .onUpdate(reportDrag)
+    .onEnd((event, isCompleted) => {
+      // In a browser, the last move of a fast drag can arrive only with its end.
+      if (isCompleted && (event.translationX !== 0 || event.translationY !== 0)) reportDrag(event);
+      onRelease?.();
+    });
 
   return (
     <WorldAnchor point={point}>
