@@ -1,12 +1,14 @@
 import {
   clipPolygon,
   measurePolygonArea,
+  readVertices,
   type DisplayChunk,
   type OptionSolid,
   type QueryFilter,
 } from '../kernel';
-import { addVectors, interpolatePoints, offsetPoint, type Vec3 } from '../math';
+import { interpolatePoints, offsetPoint, type Vec3 } from '../math';
 import { measureFootprint, measureHeight } from '../program';
+import { UP } from '../shapes';
 import type { Task } from '../tasks';
 
 /** A face within 30° of vertical is a wall; a flatter one is a roof or a soffit. */
@@ -15,7 +17,6 @@ const MAX_WALL_NORMAL_Z = 0.5;
 const RAY_OFFSET = 0.002;
 /** In m². A larger triangle is sampled in four parts, and again in each while their samples disagree. */
 const MIN_SPLIT_AREA = 1;
-const UP: Vec3 = [0, 0, 1];
 const ABOVE_GROUND_PLANES = [0, 0, -1, 0];
 
 export interface Massing {
@@ -25,7 +26,10 @@ export interface Massing {
   height: number;
   /** In m³. */
   volume: number;
-  /** The outdoor walls above ground, in m². A wall is indoors where the design is both above it and in front of it. */
+  /**
+   * A sampled estimate of the outdoor walls above ground, in m². A wall is indoors where the design is both above
+   * it and in front of it.
+   */
   facadeArea: number;
 }
 
@@ -33,12 +37,6 @@ type Triangle = [Vec3, Vec3, Vec3];
 
 function readVector(values: ArrayLike<number>, vertexIndex: number): Vec3 {
   return [values[vertexIndex * 3], values[vertexIndex * 3 + 1], values[vertexIndex * 3 + 2]];
-}
-
-function readTriangle({ positions, indices, origin }: DisplayChunk, start: number): Triangle {
-  return [0, 1, 2].map((corner) =>
-    addVectors(origin, readVector(positions, indices[start + corner])),
-  ) as Triangle;
 }
 
 function listPartsAboveGround(triangle: Triangle): Triangle[] {
@@ -98,11 +96,13 @@ export function* computeMassing(solid: OptionSolid): Task<Massing> {
   }
 
   for (const [chunkIndex, chunk] of chunks.entries()) {
+    const vertices = readVertices(chunk);
     for (let start = 0; start < chunk.indices.length; start += 3) {
       const normal = readVector(chunk.normals, chunk.indices[start]);
 
       if (Math.abs(normal[2]) > MAX_WALL_NORMAL_Z) continue;
-      for (const part of listPartsAboveGround(readTriangle(chunk, start))) {
+      const triangle = [0, 1, 2].map((corner) => vertices[chunk.indices[start + corner]]) as Triangle;
+      for (const part of listPartsAboveGround(triangle)) {
         massing.facadeArea += measureOutdoorArea(part, measurePolygonArea(part.flat()), (point) =>
           isOutdoors(point, normal),
         );

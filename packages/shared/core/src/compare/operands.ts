@@ -1,5 +1,11 @@
 import { doBoxesShareSpace } from '../convex';
-import { getConvexPieces, type OptionSolid, type PlacedVolume, type PlaneList } from '../kernel';
+import {
+  getConvexPieces,
+  getNestingRank,
+  type OptionSolid,
+  type PlacedVolume,
+  type PlaneList,
+} from '../kernel';
 import { toBox, type Box } from '../kernel/geometry/box';
 import { hasOpening, type Volume } from '../records';
 import type { VolumeChange } from './volume-changes';
@@ -18,7 +24,7 @@ const OPENING_RANK = 1_000_001;
 export interface Operand {
   planes: PlaneList;
   box: Box;
-  /** At any point the highest rank decides. It is twice the nesting, plus one for a cut. */
+  /** See `getNestingRank`. */
   rank: number;
   /** The options that have it. */
   sides: number;
@@ -34,9 +40,7 @@ function isOperand(volume: Volume): boolean {
 
 function listVolumeOperands(placed: PlacedVolume, sides: number): Operand[] {
   const { volume } = placed;
-  const rank = hasOpening(volume)
-    ? OPENING_RANK
-    : 2 * (volume.nesting ?? 0) + Number(volume.csgOp === 'subtract');
+  const rank = hasOpening(volume) ? OPENING_RANK : getNestingRank(volume);
   return getConvexPieces(placed).map(({ planes, bounds }) => ({ planes, box: toBox(bounds), rank, sides }));
 }
 

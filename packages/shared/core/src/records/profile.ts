@@ -14,29 +14,30 @@ interface RingEdge {
   touches: number[];
 }
 
-function isRedundant(previous: Vec2, point: Vec2, next: Vec2): boolean {
+function isRedundant(previous: Vec2, point: Vec2, next: Vec2, tolerance: number): boolean {
   const inX = point[0] - previous[0];
   const inY = point[1] - previous[1];
   const outX = next[0] - point[0];
   const outY = next[1] - point[1];
   const longerSide = Math.sqrt(Math.max(inX * inX + inY * inY, outX * outX + outY * outY));
-  return Math.abs(inX * outY - inY * outX) <= COLLINEAR_TOLERANCE * longerSide;
+  return Math.abs(inX * outY - inY * outX) <= tolerance * longerSide;
 }
 
 /**
  * Returns the indices of the points of `ring` that are neither repeated, collinear nor the tip of a spike.
  */
-export function listCornerIndices(ring: readonly Vec2[]): number[] {
+export function listCornerIndices(ring: readonly Vec2[], tolerance = COLLINEAR_TOLERANCE): number[] {
   const indices: number[] = [];
   const getFromEnd = (offset: number) => ring[indices[indices.length - offset]];
   for (let index = 0; index < ring.length; index++) {
-    while (indices.length >= 2 && isRedundant(getFromEnd(2), getFromEnd(1), ring[index])) indices.pop();
+    while (indices.length >= 2 && isRedundant(getFromEnd(2), getFromEnd(1), ring[index], tolerance))
+      indices.pop();
     indices.push(index);
   }
   // The points on either side of the ring's start have not been tested yet.
   while (indices.length >= 3) {
-    if (isRedundant(getFromEnd(2), getFromEnd(1), ring[indices[0]])) indices.pop();
-    else if (isRedundant(getFromEnd(1), ring[indices[0]], ring[indices[1]])) indices.shift();
+    if (isRedundant(getFromEnd(2), getFromEnd(1), ring[indices[0]], tolerance)) indices.pop();
+    else if (isRedundant(getFromEnd(1), ring[indices[0]], ring[indices[1]], tolerance)) indices.shift();
     else break;
   }
   return indices;

@@ -3,7 +3,7 @@ import { findVolumesAtHeight } from './openings';
 import { getSectionFrame } from './placement';
 import { computeExtent, doExtentsOverlap } from './plane-frame';
 import { listEnclosedVoids, measureRegionArea, traceRegions, type Region } from './regions';
-import { subtractRegions } from './ring-booleans';
+import { subtractRegions } from './region-booleans';
 import { isSlabLike } from './volume-roles';
 
 /** In metres: how far above or below a point its room can extend. */
@@ -21,7 +21,7 @@ function findFloorHeight(solid: OptionSolid, room: Region, height: number): numb
     .filter(({ volume }) => isSlabLike(volume) && volume.dims.x * volume.dims.y >= minFootprint)
     .map(({ bounds }) => bounds.max[2])
     .filter((top) => top <= height + TOLERANCE);
-  return tops.length > 0 ? Math.max(...tops) : null;
+  return tops.length > 0 ? tops.reduce((a, b) => Math.max(a, b)) : null;
 }
 
 function findSlabVoids(solid: OptionSolid, floorHeight: number): Region[] {

@@ -7,7 +7,7 @@ export * from './placement';
 export * from './plan-symbols';
 export * from './plane-frame';
 export { isPointInRegion, listRegionRings, measureRegionArea, traceRegions, type Region } from './regions';
-export { cropRegions } from './ring-booleans';
+export { cropRegions } from './region-booleans';
 export * from './rooms';
 export * from './section-display';
 export * from './section-of';

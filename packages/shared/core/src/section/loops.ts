@@ -1,4 +1,5 @@
-import { measureSignedArea, type Ring, type Vec2 } from '../math';
+import { measureSignedArea, type Ring } from '../math';
+import { listCornerIndices } from '../records';
 import { WELD_TOLERANCE, type Outline } from './outline';
 
 /** Returns the index of the vertex in `candidates` that makes the sharpest right turn at `current`. */
@@ -62,29 +63,8 @@ function splitIntoCycles(circuit: number[]): number[][] {
   return cycles;
 }
 
-function measureSpan(start: Vec2, end: Vec2): number {
-  return Math.hypot(end[0] - start[0], end[1] - start[1]);
-}
-
-/** True when the three points form a straight line or a spike with no width. */
-function areCollinear(a: Vec2, b: Vec2, c: Vec2): boolean {
-  const doubleArea = (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
-  const longestSide = Math.max(measureSpan(a, b), measureSpan(b, c), measureSpan(a, c));
-  return Math.abs(doubleArea) <= WELD_TOLERANCE * longestSide;
-}
-
 function removeCollinearPoints(ring: Ring): Ring {
-  const corners: Ring = [];
-  for (const point of ring) {
-    while (corners.length >= 2 && areCollinear(corners.at(-2)!, corners.at(-1)!, point)) corners.pop();
-    corners.push(point);
-  }
-  while (corners.length >= 3) {
-    if (areCollinear(corners.at(-2)!, corners.at(-1)!, corners[0])) corners.pop();
-    else if (areCollinear(corners.at(-1)!, corners[0], corners[1])) corners.shift();
-    else break;
-  }
-  return corners;
+  return listCornerIndices(ring, WELD_TOLERANCE).map((index) => ring[index]);
 }
 
 /** Chains the edges of `outline` into simple loops: counter-clockwise around material, clockwise around voids. */

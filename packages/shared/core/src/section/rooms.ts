@@ -16,7 +16,7 @@ import {
   traceRegions,
   type Region,
 } from './regions';
-import { uniteRegions } from './ring-booleans';
+import { uniteRegions } from './region-booleans';
 import { isOfFamily, isWallLike } from './volume-roles';
 
 /** In m². A smaller void is a duct or a cavity. */

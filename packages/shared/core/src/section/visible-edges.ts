@@ -1,4 +1,4 @@
-import type { DisplayChunk, OptionSolid } from '../kernel';
+import { readVertices, type DisplayChunk, type OptionSolid, type VertexBuffer } from '../kernel';
 import { interpolatePoints, measureSignedDistance, type Vec2, type Vec3 } from '../math';
 import type { SectionLayer } from './fill-groups';
 import { createVisibilityTest, narrowInterval, type Interval } from './occluders';
@@ -16,20 +16,16 @@ export interface VisibleEdge {
 }
 
 /** Returns each point's x and y in `frame`, and its signed distance from it. */
-function toViewPoints(frame: PlaneFrame, coordinates: ArrayLike<number>, origin: Vec3): Vec3[] {
-  return Array.from({ length: coordinates.length / 3 }, (_, index): Vec3 => {
-    const point: Vec3 = [
-      origin[0] + coordinates[index * 3],
-      origin[1] + coordinates[index * 3 + 1],
-      origin[2] + coordinates[index * 3 + 2],
-    ];
+function toViewPoints(frame: PlaneFrame, buffer: VertexBuffer): Vec3[] {
+  return readVertices(buffer).map((point) => {
     const [x, y] = projectToFrame(frame, point);
     return [x, y, measureSignedDistance(frame, point)];
   });
 }
 
-function listChunkTriangles(frame: PlaneFrame, { positions, indices, origin }: DisplayChunk): Vec3[][] {
-  const points = toViewPoints(frame, positions, origin);
+function listChunkTriangles(frame: PlaneFrame, chunk: DisplayChunk): Vec3[][] {
+  const { indices } = chunk;
+  const points = toViewPoints(frame, chunk);
   const triangles: Vec3[][] = [];
   for (let index = 0; index < indices.length; index += 3) {
     const corners = [points[indices[index]], points[indices[index + 1]], points[indices[index + 2]]];
@@ -40,7 +36,7 @@ function listChunkTriangles(frame: PlaneFrame, { positions, indices, origin }: D
 
 function listFillTriangles({ frame, fills }: SectionCut): Vec3[][] {
   return fills.flatMap((fill) => {
-    const corners = toViewPoints(frame, fill.points, [0, 0, 0]);
+    const corners = toViewPoints(frame, { origin: [0, 0, 0], positions: fill.points });
     return corners.slice(2).map((corner, index) => [corners[0], corners[index + 1], corner]);
   });
 }
@@ -83,7 +79,7 @@ export function listVisibleEdges(solid: OptionSolid, cut: SectionCut, extent: Ex
 
   const edges = new Map<string, VisibleEdge>();
   for (const chunk of chunks) {
-    const points = toViewPoints(frame, chunk.edges, chunk.origin);
+    const points = toViewPoints(frame, { origin: chunk.origin, positions: chunk.edges });
     for (let index = 0; index < points.length; index += 2) {
       const ends = clipEdge(points[index], points[index + 1], extent);
       if (!ends) continue;

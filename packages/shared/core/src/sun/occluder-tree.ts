@@ -1,5 +1,5 @@
+import type { VertexBuffer } from '../kernel';
 import type { Bounds } from '../math';
-import type { VertexBuffer } from './polygons';
 
 /** Node bounds are integers in this unit, because engines without a JIT allocate for every non-integer. */
 export const UNITS_PER_METRE = 1000;

@@ -1,6 +1,7 @@
+import { readVertices } from '../kernel';
 import { dotVectors, type Vec3 } from '../math';
 import type { OccluderNode } from './occluder-tree';
-import { computeAreaVector, readVertices } from './polygons';
+import { computeAreaVector } from './polygons';
 import type { RayPacket } from './ray-packet';
 
 // Shared between calls, so that tracing allocates nothing.

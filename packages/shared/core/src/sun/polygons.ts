@@ -13,12 +13,6 @@ import { createWorkPlane, type WorkPlane } from '../shapes';
 /** In metres. A sample lies this far in front of its surface, so that the surface does not shade it. */
 export const SURFACE_OFFSET = 0.01;
 
-export interface VertexBuffer {
-  origin: Vec3;
-  /** Relative to `origin`. */
-  positions: Float32Array;
-}
-
 /** Returns what `convert` makes of each surface's ranges of vertices and polygons. */
 export function mapSurfaces<Value>(
   { surfaces, polygonSizes }: DisplayChunk,
@@ -32,23 +26,6 @@ export function mapSurfaces<Value>(
     while (endVertex < firstVertex + vertexCount) endVertex += polygonSizes[endPolygon++];
     return convert(firstVertex, vertexCount, firstPolygon, endPolygon);
   });
-}
-
-/** Returns world coordinates. */
-export function readVertices(
-  { origin, positions }: VertexBuffer,
-  firstVertex: number,
-  vertexCount: number,
-): Vec3[] {
-  const vertices: Vec3[] = [];
-  for (let offset = firstVertex * 3; vertices.length < vertexCount; offset += 3) {
-    vertices.push([
-      origin[0] + positions[offset],
-      origin[1] + positions[offset + 1],
-      origin[2] + positions[offset + 2],
-    ]);
-  }
-  return vertices;
 }
 
 /** Returns the normal of a polygon, with a length of twice its area. */

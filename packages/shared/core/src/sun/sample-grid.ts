@@ -1,9 +1,9 @@
-import type { DisplayChunk } from '../kernel';
+import { readVertices, type DisplayChunk } from '../kernel';
 import { findClosestRingPoint, isPointInRing, type Ring, type Vec2, type Vec3 } from '../math';
 import { computeExtent, listExtentCorners } from '../section/plane-frame';
 import { fromPlaneCoordinates, toPlaneCoordinates, UP, type WorkPlane } from '../shapes';
 import type { ChunkFace } from './chunk-faces';
-import { createSamplePlane, readVertices, SURFACE_OFFSET } from './polygons';
+import { createSamplePlane, SURFACE_OFFSET } from './polygons';
 import type { StudyRegion } from './study-region';
 
 const MAX_NODES_PER_AXIS = 256;

@@ -30,7 +30,7 @@ export class Body extends Prism implements PlacedVolume {
     this.bounds = toBounds(this.box);
     this.isCut = volume.csgOp === 'subtract' || hasOpening(volume);
     this.isAdd = !this.isCut && volume.kind !== 'component' && volume.kind !== 'context';
-    const { growth, baseGrowth } = computeGrowth(volume, this.isCut);
+    const { growth, baseGrowth } = computeGrowth(volume);
     this.growth = growth;
     this.baseGrowth = baseGrowth;
     this.toleranceScale = getToleranceScale(world);

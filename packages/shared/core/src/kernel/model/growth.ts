@@ -30,6 +30,11 @@ function computePrecedence(volume: Volume): number {
   return (group + 0.97 * smallness + 0.03 * hashText(getLineageId(volume))) / 3;
 }
 
+/** At any point the highest rank decides between solid and void. It is even for an add volume and odd for a cut. */
+export function getNestingRank({ nesting, csgOp }: Volume): number {
+  return 2 * (nesting ?? 0) + (csgOp === 'subtract' ? 1 : 0);
+}
+
 /** Increases with `rank` but stays under the limit, with the widest steps between the low, common ranks. */
 function toGrowth(rank: number): number {
   return (MIN_OPENING_GROWTH * (rank + 0.25)) / (rank + 1.25);
@@ -40,12 +45,12 @@ function toGrowth(rank: number): number {
  * grows more, so no two faces are ever coplanar, and growth also decides between solid and void. `baseGrowth`
  * is the part that all volumes of one nesting and operation share.
  */
-export function computeGrowth(volume: Volume, isCut: boolean): { growth: number; baseGrowth: number } {
+export function computeGrowth(volume: Volume): { growth: number; baseGrowth: number } {
   const precedence = computePrecedence(volume);
   if (hasOpening(volume)) {
     const growth = MIN_OPENING_GROWTH + (MAX_GROWTH - MIN_OPENING_GROWTH) * precedence;
     return { growth, baseGrowth: MIN_OPENING_GROWTH };
   }
-  const rank = 2 * (volume.nesting ?? 0) + (isCut ? 1 : 0);
+  const rank = getNestingRank(volume);
   return { growth: toGrowth(rank + 0.08 * precedence), baseGrowth: toGrowth(rank) };
 }

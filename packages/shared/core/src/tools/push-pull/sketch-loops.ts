@@ -1,4 +1,4 @@
-import { FillRule, unionD } from 'clipper2-ts';
+import { uniteRings } from '../../clipper';
 import {
   addVectors,
   crossVectors,
@@ -12,7 +12,6 @@ import {
   subtractVectors,
   type Ray,
   type Ring,
-  type Vec2,
   type Vec3,
 } from '../../math';
 import { isClosedStroke, type SketchStroke } from '../../records';
@@ -27,7 +26,6 @@ import { createGridPlane, findLowest, isVisible, pickSurface, type SnapScene } f
 
 /** In metres. A loop on an imported mesh is flat only to the precision of that mesh. */
 const FLATNESS_TOLERANCE = 0.01;
-const CLIPPER_DECIMALS = 6;
 
 /** A closed, flat stroke. The normal of `plane` faces the viewer, and `point` is under the pointer. */
 export interface SketchLoop {
@@ -71,8 +69,6 @@ export function pickSketchLoop(scene: SnapScene, ray: Ray): SketchLoop | null {
 
 /** A freehand loop often crosses itself where it closes; this keeps its largest lobe. */
 export function removeSelfCrossings(ring: Ring): Ring {
-  const lobes = unionD([ring.map(([x, y]) => ({ x, y }))], FillRule.NonZero, CLIPPER_DECIMALS).map((path) =>
-    path.map(({ x, y }): Vec2 => [x, y]),
-  );
+  const lobes = uniteRings([ring]);
   return findLowest(lobes, Infinity, (lobe) => -Math.abs(measureSignedArea(lobe))) ?? ring;
 }
