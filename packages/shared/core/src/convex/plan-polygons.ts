@@ -9,6 +9,8 @@ const MIN_EDGE_LENGTH = 1e-6;
 const OVERLAP_TOLERANCE = 1e-9;
 /** An item is preferred to the middle one of a list when its box is this many times as large. */
 const PIVOT_AREA_RATIO = 1.5;
+/** The boxes of thin diagonal items overlap far more than the items do. After this many misses, all are tested exactly. */
+const MAX_UNFILTERED_ATTEMPTS = 4;
 
 /** A convex part of the plan, bounded by vertical planes. */
 export interface PlanMask {
@@ -122,10 +124,13 @@ export function partitionByItems<Item extends { box: Box }>(
   const stack = polygons.map((polygon) => ({ polygon, items }));
   for (let entry = stack.pop(); entry; entry = stack.pop()) {
     const box = measurePolygonBox(entry.polygon);
-    const nearItems = entry.items.filter((item) => doBoxesOverlapInPlan(item.box, box));
+    let nearItems = entry.items.filter((item) => doBoxesOverlapInPlan(item.box, box));
     let parts: Partition | undefined;
-    while (nearItems.length > 0 && !parts?.inside.length)
+    for (let attempt = 1; nearItems.length > 0 && !parts?.inside.length; attempt++) {
       parts = splitByItem(entry.polygon, removePivot(nearItems));
+      if (attempt === MAX_UNFILTERED_ATTEMPTS && parts.inside.length === 0)
+        nearItems = nearItems.filter((item) => splitByItem(entry.polygon, item).inside.length > 0);
+    }
     if (!parts?.inside.length) {
       result.outside.push(entry.polygon);
       continue;
@@ -139,7 +144,20 @@ export function partitionByItems<Item extends { box: Box }>(
   return result;
 }
 
+/** Rejects most of the masks that miss `polygon`, without the allocations of a clip. */
+function hasSeparatingPlane(polygon: Polygon, planes: PlaneList): boolean {
+  for (let start = 0; start < planes.length; start += 4) {
+    const minOffset = planes[start + 3] - OVERLAP_TOLERANCE;
+    let isSeparating = true;
+    for (let index = 0; isSeparating && index < polygon.length; index += 3)
+      isSeparating = planes[start] * polygon[index] + planes[start + 1] * polygon[index + 1] >= minOffset;
+    if (isSeparating) return true;
+  }
+  return false;
+}
+
 function splitByMask(polygon: Polygon, { planes }: PlanMask): Partition {
+  if (hasSeparatingPlane(polygon, planes)) return { inside: [], outside: [polygon] };
   const outside: Polygon[] = [];
   const inside = clipPolygon(polygon, planes, outside);
   return { inside: inside ? [inside] : [], outside };

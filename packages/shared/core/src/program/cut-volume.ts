@@ -4,6 +4,7 @@ import {
   createPlanRectangle,
   doBoxesShareSpace,
   extrudePolygon,
+  partitionByItems,
   partitionPolygons,
   subtractFromCell,
   type Cell,
@@ -93,14 +94,24 @@ export function listShadowMasks(placed: PlacedVolume): PlanMask[] {
 /** Divides `polygons` into what the cut volume covers just under its top, and the rest. */
 function partitionByRoof(polygons: Polygon[], { placed, cuts }: CutVolume): Partition {
   const z = placed.bounds.max[2] - SURFACE_DEPTH;
-  const byVolume = partitionPolygons(polygons, listSectionMasks([placed], z));
+  const byVolume: Partition = isUpright(placed)
+    ? { inside: polygons, outside: [] }
+    : partitionPolygons(polygons, listSectionMasks([placed], z));
   const byCuts = partitionPolygons(byVolume.inside, listSectionMasks(cuts, z));
   return { inside: byCuts.outside, outside: byVolume.outside.concat(byCuts.inside) };
 }
 
-/** Returns the parts of `column` that the cut volume fills. */
-function listFilledCells(column: Cell, { placed, cuts }: CutVolume): Cell[] {
-  let cells = getConvexPieces(placed).flatMap(({ planes }) => clipCell(column, planes) ?? []);
+/** Returns what the cuts leave of the convex region of `piecePlanes`, over `polygon` and above `z`. */
+function listFilledCells(
+  polygon: Polygon,
+  piecePlanes: PlaneList,
+  { placed, cuts }: CutVolume,
+  z: number,
+): Cell[] {
+  const { min, max } = placed.bounds;
+  const column = clipCell(extrudePolygon(polygon, Math.max(z, min[2]), max[2]), piecePlanes);
+  if (!column) return [];
+  let cells = [column];
   for (const cut of cuts) {
     if (!doBoxesShareSpace(column.box, toBox(cut.bounds))) continue;
     for (const { planes, bounds } of getConvexPieces(cut)) {
@@ -113,11 +124,19 @@ function listFilledCells(column: Cell, { placed, cuts }: CutVolume): Cell[] {
   return cells.filter(({ box }) => box[5] - box[2] > getMinThickness(placed));
 }
 
-function partitionByColumn(polygon: Polygon, cutVolume: CutVolume, z: number): Partition {
-  const masks = listFilledCells(extrudePolygon(polygon, z, cutVolume.placed.bounds.max[2]), cutVolume)
-    .flatMap((cell) => cell.faces)
-    .flatMap((face) => (face.plane[2] > ALIGNMENT_TOLERANCE && createPlanMask(face.polygon)) || []);
-  return partitionPolygons([polygon], masks);
+function partitionByColumns(polygons: Polygon[], cutVolume: CutVolume, z: number): Partition {
+  const { placed } = cutVolume;
+  // An upright volume fills every column over its footprint, so it needs no clipping.
+  const pieces = isUpright(placed) ? [{ planes: [], bounds: placed.bounds }] : getConvexPieces(placed);
+  const items = pieces
+    .filter(({ bounds }) => bounds.max[2] > z)
+    .map(({ planes, bounds }) => ({ planes, box: toBox(bounds) }));
+  return partitionByItems(polygons, items, (polygon, { planes }) => {
+    const masks = listFilledCells(polygon, planes, cutVolume, z)
+      .flatMap((cell) => cell.faces)
+      .flatMap((face) => (face.plane[2] > ALIGNMENT_TOLERANCE && createPlanMask(face.polygon)) || []);
+    return partitionPolygons([polygon], masks);
+  });
 }
 
 interface CoverPartition extends Partition {
@@ -126,8 +145,9 @@ interface CoverPartition extends Partition {
 }
 
 /**
- * Divides `polygons` into where the cut volume remains anywhere above `z`, and the rest. Two tests in plan settle
- * most of it: an upright cut from `z` to the top is open, and a roof covers. Only the remainder is searched in 3D.
+ * Divides `polygons`, which must lie within the uncut footprint, into where the cut volume remains anywhere above
+ * `z`, and the rest. Two tests in plan settle most of it: an upright cut from `z` to the top is open, and a roof
+ * covers. Only the remainder is searched in 3D.
  */
 export function partitionByCover(polygons: Polygon[], cutVolume: CutVolume, z: number): CoverPartition {
   const { placed, cuts } = cutVolume;
@@ -136,19 +156,21 @@ export function partitionByCover(polygons: Polygon[], cutVolume: CutVolume, z: n
   const byShafts = partitionPolygons(polygons, listSectionMasks(shafts, z));
   if (byShafts.outside.length === 0) return { inside: [], outside: polygons, hasSearchedColumns: false };
   const byRoof = partitionByRoof(byShafts.outside, cutVolume);
-  const byColumns = byRoof.outside.map((polygon) => partitionByColumn(polygon, cutVolume, z));
+  const byColumns = partitionByColumns(byRoof.outside, cutVolume, z);
   return {
-    inside: byRoof.inside.concat(byColumns.flatMap(({ inside }) => inside)),
-    outside: byShafts.inside.concat(byColumns.flatMap(({ outside }) => outside)),
-    hasSearchedColumns: byColumns.length > 0,
+    inside: byRoof.inside.concat(byColumns.inside),
+    outside: byShafts.inside.concat(byColumns.outside),
+    hasSearchedColumns: byRoof.outside.length > 0,
   };
 }
 
 /** Returns the height of the highest point that the cuts leave, or `minHeight` when that is greater. */
-export function measureTop(cutVolume: CutVolume, minHeight: number): number {
-  const { bounds } = cutVolume.placed;
-  const rectangle = createPlanRectangle(toBox(bounds));
-  if (partitionByRoof([rectangle], cutVolume).inside.length > 0) return Math.max(minHeight, bounds.max[2]);
-  const cells = listFilledCells(extrudePolygon(rectangle, minHeight, bounds.max[2]), cutVolume);
+export function measureTop(footprint: Polygon[], cutVolume: CutVolume, minHeight: number): number {
+  const { placed, cuts } = cutVolume;
+  if (cuts.length === 0 || partitionByRoof(footprint, cutVolume).inside.length > 0)
+    return Math.max(minHeight, placed.bounds.max[2]);
+  const cells = getConvexPieces(placed).flatMap(({ planes, bounds }) =>
+    listFilledCells(createPlanRectangle(toBox(bounds)), planes, cutVolume, minHeight),
+  );
   return cells.reduce((top, { box }) => Math.max(top, box[5]), minHeight);
 }

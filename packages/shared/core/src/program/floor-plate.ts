@@ -55,12 +55,14 @@ export function measureFloorPlate(
   earlierVolumes: readonly PlacedVolume[],
   levels: FloorLevels,
 ): FloorPlate {
-  const { placed } = cutVolume;
+  const { placed, cuts } = cutVolume;
   const footprint = getUncutFootprint(placed).area;
-  const uncutArea = isUpright(placed)
-    ? footprint
-    : sumPolygonAreas(createPlate({ placed, cuts: [] }, levels).polygons);
   const plate = createPlate(cutVolume, levels);
+  let uncutArea = footprint;
+  if (!isUpright(placed)) {
+    const uncutPlate = cuts.length > 0 ? createPlate({ placed, cuts: [] }, levels) : plate;
+    uncutArea = sumPolygonAreas(uncutPlate.polygons);
+  }
   const { inside: shared, outside: polygons } = partitionPolygons(
     plate.polygons,
     listSectionMasks(earlierVolumes, levels.middle + SECTION_OFFSET),

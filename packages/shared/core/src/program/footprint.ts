@@ -6,7 +6,7 @@ import {
   sumPolygonAreas,
   type PlanMask,
 } from '../convex';
-import type { OptionSolid, PlacedVolume } from '../kernel';
+import type { OptionSolid, PlacedVolume, Polygon } from '../kernel';
 import { toBox, type Box } from '../kernel/geometry/box';
 import type { Ring } from '../math';
 import { isSolidVolume } from '../records';
@@ -22,11 +22,16 @@ interface FootprintItem {
 }
 
 /** Returns what the cuts leave of `placed` above the ground, as seen from above. */
-function listFootprintMasks(solid: OptionSolid, placed: PlacedVolume): PlanMask[] {
+function listCutFootprintPolygons(solid: OptionSolid, placed: PlacedVolume): Polygon[] {
   const cutVolume = createCutVolume(placed, solid.findVolumesInBounds(placed.bounds));
   const { polygons } = getUncutFootprint(placed);
+  if (cutVolume.cuts.length === 0 && placed.bounds.min[2] >= 0) return polygons;
   const { inside, outside } = partitionByCover(polygons, cutVolume, SURFACE_DEPTH);
-  return (outside.length === 0 ? polygons : inside).flatMap((polygon) => createPlanMask(polygon) ?? []);
+  return outside.length === 0 ? polygons : inside;
+}
+
+function listFootprintMasks(solid: OptionSolid, placed: PlacedVolume): PlanMask[] {
+  return listCutFootprintPolygons(solid, placed).flatMap((polygon) => createPlanMask(polygon) ?? []);
 }
 
 /** Returns the ground area in m² that the solid above z = 0 covers, seen from above, within `siteOutline` if given. */
@@ -49,7 +54,8 @@ export function measureHeight(solid: OptionSolid): number {
   let height = 0;
   for (const placed of volumes.sort((a, b) => b.bounds.max[2] - a.bounds.max[2])) {
     if (placed.bounds.max[2] <= height) break;
-    height = measureTop(createCutVolume(placed, solid.findVolumesInBounds(placed.bounds)), height);
+    const cutVolume = createCutVolume(placed, solid.findVolumesInBounds(placed.bounds));
+    height = measureTop(getUncutFootprint(placed).polygons, cutVolume, height);
   }
   return height;
 }
