@@ -95,6 +95,15 @@ describe('the solid difference', () => {
     }
   });
 
+  it.each(['flat', 'recesses'] as const)(
+    'agrees with Manifold after a move of the whole %s building',
+    (name) => {
+      const { volumes } = BUILDINGS[name](2);
+      const moved = volumes.map((volume) => translateVolume(volume, [0.7, 0.2, 0]));
+      expect(measureManifoldError(volumes, moved)).toBeLessThan(0.01);
+    },
+  );
+
   it.each(['flat', 'officeFar', 'twisted'] as const)(
     'agrees with Manifold after ten edits of the %s building',
     (name) => {

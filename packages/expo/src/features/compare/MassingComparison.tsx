@@ -21,7 +21,7 @@ export function MassingComparison(): ReactElement {
     [`Footprint, ${units}²`, (massing) => convertArea(massing.footprint, units)],
     [`Height, ${units}`, (massing) => massing.height / METRES_PER_UNIT[units]],
     [`Volume, ${units}³`, (massing) => convertVolume(massing.volume, units)],
-    [`Facade area, ${units}²`, (massing) => convertArea(massing.facadeArea, units)],
+    [`Facade (est.), ${units}²`, (massing) => convertArea(massing.facadeArea, units)],
   ];
   const rows = figures.map(([label, read]) => {
     const [before, after] = [read(massings.before), read(massings.after)];

@@ -1,7 +1,11 @@
 import { clipCell, createPlanRectangle, doBoxesShareSpace, extrudePolygon, type Cell } from '../convex';
 import { mergeBoxes } from '../kernel/geometry/box';
 import type { Task } from '../tasks';
+import { findDividingPlane } from './dividing-plane';
 import { AFTER, BEFORE, BOTH_SIDES, EMPTY_RANK, isSolidRank, type Operand } from './operands';
+
+/** A cell with fewer operands is split by them directly. */
+const MIN_DIVIDED_OPERAND_COUNT = 8;
 
 /** Disjoint convex cells. */
 export interface SolidDifference {
@@ -36,10 +40,21 @@ function listDecidingOperands(pending: PendingCell): Operand[] {
   return nearOperands.filter((operand) => (getEffectiveSides(operand, pending) & undecidedSides) !== 0);
 }
 
-/** Splits the cell by the first operand that enters it. Returns no parts when none can make the options differ. */
-function splitPendingCell(pending: PendingCell): PendingCell[] {
+/** Halves a cell with many operands, so that the planes of one do not slice all the others. */
+function splitBetweenOperands(pending: PendingCell, candidates: readonly Operand[]): PendingCell[] | null {
   const { beforeRank, afterRank } = pending;
-  const candidates = listDecidingOperands(pending);
+  const dividedOperands = candidates.filter(({ sides }) => sides !== BOTH_SIDES || beforeRank !== afterRank);
+  if (dividedOperands.length < MIN_DIVIDED_OPERAND_COUNT) return null;
+  const plane = findDividingPlane(dividedOperands.map(({ box }) => box));
+  const upperCells: Cell[] = [];
+  const lowerCell = plane && clipCell(pending.cell, plane, upperCells);
+  if (!lowerCell || upperCells.length === 0) return null;
+  return [lowerCell, upperCells[0]].map((cell) => ({ cell, operands: candidates, beforeRank, afterRank }));
+}
+
+/** Splits the cell by the first operand that enters it. Returns no parts when none can make the options differ. */
+function splitByFirstOperand(pending: PendingCell, candidates: readonly Operand[]): PendingCell[] {
+  const { beforeRank, afterRank } = pending;
   for (let index = 0; index < candidates.length; index++) {
     const { planes, rank, sides } = candidates[index];
     // Only operands of both options are left, and they act alike on equal ranks.
@@ -68,7 +83,8 @@ export function* computeSolidDifference(operands: readonly Operand[]): Task<Soli
   const cell = extrudePolygon(createPlanRectangle(box), box[2], box[5]);
   const stack: PendingCell[] = [{ cell, operands, beforeRank: EMPTY_RANK, afterRank: EMPTY_RANK }];
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
-    const parts = splitPendingCell(pending);
+    const candidates = listDecidingOperands(pending);
+    const parts = splitBetweenOperands(pending, candidates) ?? splitByFirstOperand(pending, candidates);
     for (const part of parts) stack.push(part);
     const isSolidAfter = isSolidRank(pending.afterRank);
     if (parts.length === 0 && isSolidAfter !== isSolidRank(pending.beforeRank)) {
