@@ -153,6 +153,26 @@ test('two people cannot glue two volumes to each other', async () => {
   expect(ben.notices).toEqual([expect.stringContaining('in a circle')]);
 });
 
+test('a move of a host cannot carry a glued volume past the distance limit', async () => {
+  const { volumes, ben } = await editConcurrently(
+    [createDoor('Door', 'Shed', { position: [3, 0, 0] })],
+    [updateVolume('Shed', { transform: createTransform([9999, 0, 0]) })],
+  );
+
+  expect(getOrigin(volumes.get('Shed').transform)).toEqual([0, 0, 0]);
+  expect(ben.notices).toEqual([expect.stringContaining('within 10 km')]);
+});
+
+test('a volume cannot be glued at a position past the distance limit', async () => {
+  const { volumes, ben } = await editConcurrently(
+    [updateVolume('Shed', { transform: createTransform([9999, 0, 0]) })],
+    [createDoor('Door', 'Shed', { position: [3, 0, 0] })],
+  );
+
+  expect(volumes.has('Door')).toBe(false);
+  expect(ben.notices).toEqual([expect.stringContaining('within 10 km')]);
+});
+
 test('lists merge by entry', async () => {
   const demolish = (id: string): Edit => ({
     op: 'update',

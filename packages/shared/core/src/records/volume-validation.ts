@@ -55,11 +55,15 @@ function isWithinDistanceLimit(x: number, y: number, z: number): boolean {
   return x * x + y * y + z * z <= maxDistance * maxDistance;
 }
 
+export function findDistanceError(transform: readonly number[]): string | null {
+  return isWithinDistanceLimit(transform[12], transform[13], transform[14]) ? null : DISTANCE_REASON;
+}
+
 /** Returns the reason why `transform` cannot place a volume or a reference, or null when it can. */
 export function findTransformError(transform: readonly number[]): string | null {
   if (!transform.every(Number.isFinite)) return NOT_FINITE_REASON;
   if (!isRigidTransform(transform)) return 'A placement can move and turn, but not scale, skew or mirror.';
-  return isWithinDistanceLimit(transform[12], transform[13], transform[14]) ? null : DISTANCE_REASON;
+  return findDistanceError(transform);
 }
 
 function findKindError(volume: Volume): string | null {

@@ -1,8 +1,9 @@
-import { LIMITS, type Volume } from '@basswood/core/records';
+import { findDistanceError, LIMITS, type Volume } from '@basswood/core/records';
 import { formatNumber } from '@basswood/core/units';
 import type { RecordRef, SceneRecord } from '../protocol';
 import { describeRecord } from './notices';
 import { getOptionId, type SceneContents } from './scene-contents';
+import { createWorldResolver } from './world-transforms';
 
 /** With the volume limits, these bound the memory that one scene takes on a device and on the server. */
 const MAX_SCENE_POINTS = 1_000_000;
@@ -45,6 +46,23 @@ function findGlueError(contents: SceneContents, volume: Volume, rootedIds: Set<s
   return null;
 }
 
+/** A glued volume stores a relative transform, so an edit of any of its hosts can carry it past the limit. */
+function findGluedDistanceError(contents: SceneContents, changedRefs: readonly RecordRef[]): string | null {
+  const volumes = contents.getRecords('volume');
+  const resolveWorld = createWorldResolver((id) => volumes.get(id));
+  const affectedIds = new Set(
+    changedRefs.flatMap(({ entity, entityId }) => (entity === 'volume' ? entityId : [])),
+  );
+  for (const entityId of affectedIds) {
+    const volume = volumes.get(entityId);
+    const error = volume?.glueFace && findDistanceError(resolveWorld(volume));
+    if (error) return error;
+    for (const child of contents.listChildren({ entity: 'volume', entityId }))
+      affectedIds.add(child.entityId);
+  }
+  return null;
+}
+
 function findOptionError(contents: SceneContents, ref: RecordRef, record: SceneRecord): string | null {
   const optionId = getOptionId(record);
   if (!optionId) return null;
@@ -55,7 +73,10 @@ function findOptionError(contents: SceneContents, ref: RecordRef, record: SceneR
 }
 
 /** Checks the rules that span records, after the records in `changedRefs` have been written to `contents`. */
-export function findStructureError(contents: SceneContents, changedRefs: Iterable<RecordRef>): string | null {
+export function findStructureError(
+  contents: SceneContents,
+  changedRefs: readonly RecordRef[],
+): string | null {
   const rootedIds = new Set<string>();
   for (const ref of changedRefs) {
     const record = contents.getRecord(ref);
@@ -67,5 +88,5 @@ export function findStructureError(contents: SceneContents, changedRefs: Iterabl
     const error = findOptionError(contents, ref, record) ?? glueError;
     if (error) return error;
   }
-  return findSceneLimitError(contents);
+  return findSceneLimitError(contents) ?? findGluedDistanceError(contents, changedRefs);
 }
