@@ -143,7 +143,9 @@ export class SceneView {
   }
 
   private refreshRecords(refs: readonly RecordRef[]): void {
-    for (const ref of refs) this.showRecord(ref, this.computeRecord(ref));
+    // A batch can name one record many times, and each computation replays all of its queued operations.
+    const uniqueRefs = new Map(refs.map((ref) => [getRecordKey(ref), ref]));
+    for (const ref of uniqueRefs.values()) this.showRecord(ref, this.computeRecord(ref));
     const sceneRef: RecordRef = { entity: 'scene', entityId: this.contents.sceneId };
     if (refs.some(({ entity }) => entity === 'option'))
       this.showRecord(sceneRef, this.computeRecord(sceneRef));
