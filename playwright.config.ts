@@ -7,6 +7,8 @@ export default defineConfig({
   // Software rendering draws only a few frames a second on a small machine.
   timeout: 240_000,
   expect: { timeout: 30_000 },
+  fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
