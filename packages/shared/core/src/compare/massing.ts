@@ -1,11 +1,4 @@
-import {
-  clipPolygon,
-  measurePolygonArea,
-  readVertices,
-  type DisplayChunk,
-  type OptionSolid,
-  type QueryFilter,
-} from '../kernel';
+import { clipPolygon, measurePolygonArea, readVertices, type OptionSolid, type QueryFilter } from '../kernel';
 import { interpolatePoints, offsetPoint, type Vec3 } from '../math';
 import { measureFootprint, measureHeight } from '../program';
 import { UP } from '../shapes';
