@@ -20,12 +20,13 @@ export function Viewport(): ReactElement {
       className={clsx('absolute inset-x-0 bottom-0 gap-0.5 bg-ink', !isStacked && 'flex-row')}
       style={{ top }}
     >
-      {roles.map((role) => {
+      {roles.map((role, index) => {
         // A covered pane stays mounted, so that flipping between the two uploads nothing.
         const isCovered = maximizedPane !== null && maximizedPane !== role;
         return (
           <View
-            key={role}
+            // The first pane keeps its context and compiled shaders when Compare opens or closes.
+            key={index}
             // View flattening would re-parent the pane at each flip, which destroys its GL context on Android.
             collapsable={false}
             aria-hidden={isCovered}

@@ -67,14 +67,20 @@ function GlSurface(): ReactElement {
 
 export const ViewportPane = memo(function ViewportPane({ role }: { role: PaneRole }): ReactElement {
   const session = useSession();
-  const pane = useMemo(() => createPaneController(session, role, EDITOR_FEATURES), [session, role]);
+  const isFirstPane = role !== 'after';
+  const pane = useMemo(
+    () => createPaneController(session, isFirstPane, EDITOR_FEATURES),
+    [session, isFirstPane],
+  );
   useEffect(() => pane.start(), [pane]);
 
   return (
     <PaneContext value={pane}>
       <View className="flex-1 overflow-hidden bg-paper">
         <GlSurface />
-        {EDITOR_FEATURES.map(({ PaneOverlay }, index) => PaneOverlay && <PaneOverlay key={index} />)}
+        {EDITOR_FEATURES.map(
+          ({ PaneOverlay }, index) => PaneOverlay && <PaneOverlay key={`${role}-${index}`} />,
+        )}
         <EvaluationProgress />
       </View>
     </PaneContext>

@@ -11,6 +11,8 @@ import type { EditorFeature, EditorSession } from '../session/types';
 
 /** Long enough to finish any drag step in one frame, and short enough to keep taps responsive. */
 const EVALUATION_BUDGET_MS = 50;
+/** While a large solid opens, drawing every slice would take time from evaluating it. */
+const PARTIAL_FRAME_INTERVAL_MS = 400;
 /** A phone replaces its drawing buffer some time after `onLayout`, with no event, which discards earlier frames. */
 const RESIZE_REDRAW_MS = Platform.OS === 'web' ? 0 : 300;
 
@@ -23,7 +25,8 @@ interface PaneState {
 }
 
 export interface PaneController {
-  role: PaneRole;
+  /** The first pane turns from `single` to `before` while Compare is open. */
+  readonly role: PaneRole;
   store: StoreApi<PaneState>;
   getView(): ViewProjection;
   setSize(size: ViewSize): void;
@@ -41,7 +44,7 @@ function isGlSuspended(): boolean {
 /** Draws one pane, and only when something has changed. */
 export function createPaneController(
   session: EditorSession,
-  role: PaneRole,
+  isFirstPane: boolean,
   features: readonly EditorFeature[],
 ): PaneController {
   const store = createStore<PaneState>(() => ({ view: null, progress: 1, stage: null }));
@@ -49,17 +52,29 @@ export function createPaneController(
   const frameThrottle = createFrameThrottle(drawFrame);
   let size: ViewSize = { width: 0, height: 0 };
   let redrawDeadline = 0;
+  let nextPartialFrameTime = 0;
+
+  function getRole(): PaneRole {
+    if (!isFirstPane) return 'after';
+    return session.store.getState().comparison ? 'before' : 'single';
+  }
 
   function getView(): ViewProjection {
     return createViewProjection(session.camera.getPose(), size, session.camera.getInsets());
+  }
+
+  function isPartialFrameDue(): boolean {
+    const hasCameraMoved = store.getState().view?.pose !== session.camera.getPose();
+    return hasCameraMoved || performance.now() >= nextPartialFrameTime;
   }
 
   function drawFrame(): void {
     const { stage } = store.getState();
     if (!stage || stage.renderer.xr.isPresenting || size.width === 0 || size.height === 0) return;
     if (isGlSuspended()) return;
-    const { content, progress } = advanceFrameContent(session, role, EVALUATION_BUDGET_MS);
+    const { content, progress } = advanceFrameContent(session, getRole(), EVALUATION_BUDGET_MS);
     if (progress < 1 || performance.now() < redrawDeadline) frameThrottle.request();
+    if (progress < 1 && !isPartialFrameDue()) return store.setState({ progress });
 
     const view = getView();
     stage.setSize(size, PixelRatio.get());
@@ -70,6 +85,7 @@ export function createPaneController(
       camera: updateCamera(view, content.sceneBounds),
     });
     (stage.renderer.getContext() as ExpoWebGLRenderingContext).endFrameEXP();
+    nextPartialFrameTime = performance.now() + PARTIAL_FRAME_INTERVAL_MS;
     store.setState({ view, progress });
   }
 
@@ -104,5 +120,15 @@ export function createPaneController(
     };
   }
 
-  return { role, store, getView, setSize, attachContext, detachContext, start };
+  return {
+    get role() {
+      return getRole();
+    },
+    store,
+    getView,
+    setSize,
+    attachContext,
+    detachContext,
+    start,
+  };
 }
