@@ -3,6 +3,21 @@ import { DateTime, FixedOffsetZone, IANAZone, Info } from 'luxon';
 import type { GeoOrigin, SunStudy } from '../records';
 import { MS_PER_MINUTE } from './solar-position';
 
+/** By current name. Some devices know a renamed zone only by its former name. */
+const FORMER_ZONE_NAMES: Partial<Record<string, string>> = {
+  'Africa/Asmara': 'Africa/Asmera',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Atlantic/Faroe': 'Atlantic/Faeroe',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Chuuk': 'Pacific/Truk',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+  'Pacific/Pohnpei': 'Pacific/Ponape',
+};
+
 /** An IANA zone name, or a fixed offset in minutes east of UTC. */
 export type SiteZone = string | number;
 
@@ -17,7 +32,8 @@ export interface ClockTime {
 export function findSiteZone({ lat, lon }: GeoOrigin): SiteZone {
   const zoneName = lookUpTimeZone(lat, lon);
   // The device's zone database can be older than the lookup table.
-  return IANAZone.create(zoneName).isValid ? zoneName : Math.round(lon / 15) * 60;
+  const names = [zoneName, FORMER_ZONE_NAMES[zoneName]];
+  return names.find((name) => name && IANAZone.create(name).isValid) ?? Math.round(lon / 15) * 60;
 }
 
 /** Returns milliseconds since the epoch. A clock time that summer time skips moves forward by the gap. */
