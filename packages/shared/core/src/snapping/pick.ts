@@ -127,7 +127,8 @@ function createHitSurface(scene: SnapScene, hit: SolidHit): Surface {
 export function pickSurface(scene: SnapScene, ray: Ray): Surface | null {
   const hit = scene.solid.castRay(ray, { clip: scene.clip });
   const referenceHit = scene.castReferenceRay(ray);
-  if (referenceHit && referenceHit.distance < (hit?.distance ?? Infinity)) {
+  // A face wins a tie with the image that lies on it, so that it can still be selected and glued to.
+  if (referenceHit && referenceHit.distance < (hit?.distance ?? Infinity) - CONTACT_TOLERANCE) {
     const { point, normal } = referenceHit;
     return { point, plane: createGridPlane(scene.grid, point, normal), contact: null, hit: null };
   }

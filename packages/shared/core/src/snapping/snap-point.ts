@@ -29,9 +29,11 @@ import {
   probeSurfaces,
   type Surface,
 } from './pick';
-import { createSnap, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
+import { createSnap, refineGrid, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
 
 export const ANGLE_STEP_DEGREES = 15;
+/** In metres: the largest pick radius for angles and alignments over a reference. */
+const MAX_TRACING_RADIUS = 0.12;
 
 export interface SnappedSurface extends Surface {
   snap: Snap;
@@ -110,6 +112,19 @@ function inferPoint(
   return { ...snap, label: guides.length > 0 ? `${angleLabel}, aligned` : angleLabel };
 }
 
+/** A reference under `pointer` is being traced, so there the point stays close to the pointer at any zoom. */
+function inferPointerPoint(
+  scene: SnapScene,
+  pointer: ToolPointer,
+  { plane, point }: Pick<Surface, 'plane' | 'point'>,
+  path: readonly Vec3[],
+): Snap {
+  const radius = getPickRadius(pointer, point);
+  return scene.castReferenceRay(pointer.ray)
+    ? inferPoint(refineGrid(scene), plane, point, Math.min(radius, MAX_TRACING_RADIUS), path)
+    : inferPoint(scene, plane, point, radius, path);
+}
+
 /** Moves `inferred` onto `edge`: along its angle line when it has one, or else by the shortest way. */
 function snapToEdge(edge: Segment, inferred: Snap, path: readonly Vec3[], radius: number): Snap {
   const origin = path[path.length - 1];
@@ -143,7 +158,7 @@ export function snapOnPlane(
   if (pointSnap) return pointSnap;
 
   const radius = getPickRadius(pointer, point);
-  const inferred = inferPoint(scene, plane, point, radius, path);
+  const inferred = inferPointerPoint(scene, pointer, { plane, point }, path);
   const edge = findNearestEdge(
     features.edges.filter((ends) => ends.every(isAllowed)),
     pointer,
@@ -193,7 +208,7 @@ export function snapOnSurface(scene: SnapScene, pointer: ToolPointer): SnappedSu
   const surface = (edge && findSurfaceThrough(surfaces, edge)) ?? surfaces[0];
   const point = edge ? findPointUnderRay(edge, pointer.ray) : surface.point;
   const radius = getPickRadius(pointer, point);
-  const inferred = inferPoint(scene, surface.plane, point, radius, []);
+  const inferred = inferPointerPoint(scene, pointer, { plane: surface.plane, point }, []);
   const freeSnap = surface.hit && inferred.kind === 'grid' ? createSnap('face', inferred.point) : inferred;
   const snap = edge ? snapToEdge(edge, inferred, [], radius) : freeSnap;
   return { ...surface, point: snap.point, snap };

@@ -1,11 +1,12 @@
-import type { Contact } from '../glue';
-import type { Vec3 } from '../math';
+import { offsetPoint, scaleVector, type Vec3 } from '../math';
 import { findVolumeError } from '../records';
 import {
   getPlaneFrame,
   isHorizontal,
+  PROBE_DISTANCE,
   replaceRings,
   toPlaneCoordinates,
+  translatePlacement,
   UP,
   createWorkPlane,
   type Placement,
@@ -27,17 +28,27 @@ function levelStart(context: ToolContext, start: SnappedSurface): SnappedSurface
   return { ...start, contact, plane: createWorkPlane(start.point, UP, start.plane.xAxis) };
 }
 
+/** Negative on a reference: a traced floor lies under its plan, which stays visible at floor level. */
+function getSignedThickness(context: ToolContext, { point, contact }: SnappedSurface): number {
+  const { slabThickness } = context.getSettings();
+  const origin = offsetPoint(point, UP, PROBE_DISTANCE);
+  const hit = contact ? null : context.host.castReferenceRay({ origin, direction: scaleVector(UP, -1) });
+  return hit && hit.distance < 2 * PROBE_DISTANCE ? -slabThickness : slabThickness;
+}
+
 function createCornersGesture(
   context: ToolContext,
   fields: BoxFields,
-  contact: Contact | null,
+  start: SnappedSurface,
 ): PolylineGesture {
   function createSlab(plane: WorkPlane, points: Vec3[]): Placement {
-    const dims = { x: 0, y: 0, z: context.getSettings().slabThickness };
+    const thickness = getSignedThickness(context, start);
+    const dims = { x: 0, y: 0, z: Math.abs(thickness) };
     const slab = replaceRings(createPlacement(context.host, getPlaneFrame(plane), { ...fields, dims }), [
       points.map((point) => toPlaneCoordinates(plane, point)),
     ]);
-    return settleDrawnVolume(context.host.getSolid(), slab, points[0], contact);
+    const placed = translatePlacement(slab, scaleVector(plane.normal, Math.min(0, thickness)));
+    return settleDrawnVolume(context.host.getSolid(), placed, points[0], start.contact);
   }
 
   function createDraft(slab: Placement): Draft {
@@ -79,7 +90,7 @@ export function createSlabTool(context: ToolContext): ToolState {
       const start = levelStart(context, surface);
       const fields: BoxFields = { id: context.host.createId(), kind: 'slab', csgOp: 'add' };
       function createDraft(footprint: Footprint): Draft {
-        const draft = createBoxDraft(context, fields, footprint, context.getSettings().slabThickness);
+        const draft = createBoxDraft(context, fields, footprint, getSignedThickness(context, start));
         const [thickness, ...sides] = draft.dimensions ?? [];
         return { ...draft, dimensions: [...sides, thickness] };
       }
@@ -87,7 +98,7 @@ export function createSlabTool(context: ToolContext): ToolState {
       return {
         ...drawFootprint(context, { canChangeFace: false, createDraft, onComplete }, start),
         onRelease: () =>
-          drawPolyline(context, createCornersGesture(context, fields, start.contact), {
+          drawPolyline(context, createCornersGesture(context, fields, start), {
             plane: start.plane,
             points: [start.point],
           }),

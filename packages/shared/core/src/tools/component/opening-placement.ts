@@ -30,6 +30,7 @@ import {
   getPickRadius,
   getStoreyLevel,
   listAlignmentSources,
+  pickSurface,
   pickVolume,
   refineGrid,
   roundToStep,
@@ -64,16 +65,12 @@ function isWallFace({ face, plane }: Contact, { dims }: Volume): boolean {
   );
 }
 
-export function findOpeningSite(scene: SnapScene, pointer: ToolPointer, volume: Volume): OpeningSite | null {
-  const hit = pickVolume(scene, pointer);
-  const target = hit && scene.solid.getPlacedVolume(hit.volumeId);
-  if (!target || (hasOpening(target.volume) && target.volume.id !== volume.id)) return null;
-  const { point } = hit;
-  const contact = canHoldOpening(target) ? getHitContact(scene.solid, hit) : null;
-  const isRoofLight =
-    volume.componentType === 'window' && !isHorizontal(hit.normal) && !isParallel(hit.normal, UP);
-  if (contact && (isRoofLight || isWallFace(contact, volume))) return { contact, point, isFromAbove: false };
-
+function findSiteNear(
+  scene: SnapScene,
+  pointer: ToolPointer,
+  volume: Volume,
+  point: Vec3,
+): OpeningSite | null {
   const radius = Math.max(WALL_SEARCH_RADIUS, getPickRadius(pointer, point));
   const wallFaces = findVolumesNear(scene.solid, point, radius)
     .filter(canHoldOpening)
@@ -86,6 +83,22 @@ export function findOpeningSite(scene: SnapScene, pointer: ToolPointer, volume: 
       : Infinity;
   });
   return nearest && { contact: nearest, point, isFromAbove: true };
+}
+
+export function findOpeningSite(scene: SnapScene, pointer: ToolPointer, volume: Volume): OpeningSite | null {
+  const hit = pickVolume(scene, pointer);
+  if (!hit) {
+    const ground = pickSurface(scene, pointer.ray);
+    return ground && findSiteNear(scene, pointer, volume, ground.point);
+  }
+  const target = scene.solid.getPlacedVolume(hit.volumeId);
+  if (!target || (hasOpening(target.volume) && target.volume.id !== volume.id)) return null;
+  const { point } = hit;
+  const contact = canHoldOpening(target) ? getHitContact(scene.solid, hit) : null;
+  const isRoofLight =
+    volume.componentType === 'window' && !isHorizontal(hit.normal) && !isParallel(hit.normal, UP);
+  if (contact && (isRoofLight || isWallFace(contact, volume))) return { contact, point, isFromAbove: false };
+  return findSiteNear(scene, pointer, volume, point);
 }
 
 /** Returns the higher of the floors on the two sides of the wall, or the storey level of a solid mass. */

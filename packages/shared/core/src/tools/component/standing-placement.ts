@@ -1,15 +1,18 @@
-import { updateGlue } from '../../glue';
+import { isMaterial, listContacts, listOverlapping, updateGlue } from '../../glue';
 import {
   createFrame,
   crossVectors,
   dotVectors,
+  getAxis,
   offsetPoint,
   scaleVector,
   subtractVectors,
   type Vec3,
 } from '../../math';
+import { getComponentFamily } from '../../records';
 import {
   isHorizontal,
+  isParallel,
   listCorners,
   measureAlong,
   translatePlacement,
@@ -18,6 +21,7 @@ import {
 } from '../../shapes';
 import {
   dropToFloor,
+  findLowest,
   pickSurface,
   refineGrid,
   snapOffset,
@@ -28,6 +32,13 @@ import {
 import { canStandOn } from '../move/landing';
 import type { ToolPointer } from '../types';
 
+interface StandingSite {
+  /** When this is upright, the component stands with its back to it. */
+  surface: Surface;
+  floor: Surface;
+  quarterTurns: number;
+}
+
 function findFloor(scene: SnapScene, surface: Surface, { volume }: Placement): Surface {
   const { contact, hit } = surface;
   if (contact && canStandOn(volume, contact)) return surface;
@@ -36,17 +47,25 @@ function findFloor(scene: SnapScene, surface: Surface, { volume }: Placement): S
   return dropToFloor(scene, isWallTop ? { ...surface, hit: { ...hit, face: null } } : surface);
 }
 
-/** Stands a stair, column or piece of furniture on the floor under the pointer, or with its back to the wall there. */
-export function placeStanding(
+/** Returns the side nearest to `point` of the walls that `placement` runs into. */
+function findBlockingWall({ solid }: SnapScene, placement: Placement, point: Vec3): Surface | null {
+  const sides = listOverlapping(solid, placement, (volume) => volume.kind === 'wall' && isMaterial(volume))
+    .flatMap(listContacts)
+    .filter(
+      ({ host, plane }) => isHorizontal(plane.normal) && isParallel(plane.normal, getAxis(host.world, 1)),
+    );
+  const contact = findLowest(sides, Infinity, ({ plane }) =>
+    Math.abs(measureAlong(point, plane.origin, plane.normal)),
+  );
+  return contact && { point: contact.plane.origin, plane: contact.plane, contact, hit: null };
+}
+
+function standOnFloor(
   scene: SnapScene,
   pointer: ToolPointer,
-  template: Placement,
-  quarterTurns: number,
-): { placement: Placement; snap: Snap } | null {
-  const surface = pickSurface(scene, pointer.ray);
-  if (!surface) return null;
-  const { volume } = template;
-  const floor = findFloor(scene, surface, template);
+  { volume }: Placement,
+  { surface, floor, quarterTurns }: StandingSite,
+): { placement: Placement; snap: Snap } {
   const isAgainstWall =
     isHorizontal(surface.plane.normal) && surface.contact?.host.volume.kind !== 'component';
   const baseAxis = (isAgainstWall ? surface : floor).plane.xAxis;
@@ -72,4 +91,23 @@ export function placeStanding(
     placement: updateGlue(scene.solid, placed, new Set([volume.id])),
     snap: isAgainstWall ? { ...snap, kind: 'face', label: 'Against the wall', guides: [] } : snap,
   };
+}
+
+/** Stands a stair, column or piece of furniture on the floor under the pointer, or with its back to the wall there. */
+export function placeStanding(
+  scene: SnapScene,
+  pointer: ToolPointer,
+  template: Placement,
+  quarterTurns: number,
+): { placement: Placement; snap: Snap } | null {
+  const surface = pickSurface(scene, pointer.ray);
+  if (!surface) return null;
+  const site = { surface, floor: findFloor(scene, surface, template), quarterTurns };
+  const located = standOnFloor(scene, pointer, template, site);
+  const { componentType } = template.volume;
+  const isFurniture = componentType !== null && getComponentFamily(componentType) === 'furniture';
+  if (!isFurniture || isHorizontal(surface.plane.normal)) return located;
+  // A plan shows no wall face to point at, so furniture that would run into a wall backs onto it.
+  const wall = findBlockingWall(scene, located.placement, site.floor.point);
+  return wall ? standOnFloor(scene, pointer, template, { ...site, surface: wall }) : located;
 }

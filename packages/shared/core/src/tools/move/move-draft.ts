@@ -15,6 +15,7 @@ import { createTurn, type Segment } from '../../shapes';
 import { DISTANCE_RANGE } from '../dimensions';
 import { getLitFace } from '../gestures/start-point';
 import type { DimensionInput, Draft, ToolContext, ToolState } from '../state';
+import { keepWallJunctions, type WallJunction } from '../wall/wall-junctions';
 
 const MAX_COPY_COUNT = 200;
 
@@ -29,10 +30,20 @@ export interface Move {
   copyCount: number;
   /** Grows as needed, so that each copy keeps its id from one preview to the next. */
   copyIds: string[];
+  /** Where a wall that is moved by itself met other walls at the start. */
+  junctions: WallJunction[];
 }
 
 export function createMove(groups: VolumeGroup[], anchor: Vec3, isCopying: boolean): Move {
-  return { groups, anchor, offset: [0, 0, 0], turnDegrees: null, copyCount: isCopying ? 1 : 0, copyIds: [] };
+  return {
+    groups,
+    anchor,
+    offset: [0, 0, 0],
+    turnDegrees: null,
+    copyCount: isCopying ? 1 : 0,
+    copyIds: [],
+    junctions: [],
+  };
 }
 
 function createMotion({ anchor, offset, turnDegrees }: Move, repetition: number): Transform {
@@ -100,7 +111,10 @@ export function createMoveDraft(context: ToolContext, move: Move): Draft {
   const solid = context.host.getSolid();
   const isCopy = move.copyCount > 0;
   const groups = isCopy ? createCopies(context, move) : moveGroups(solid, move.groups, createMotion(move, 1));
-  const placements = groups.flat();
+  const keepsJunctions = move.junctions.length > 0 && !isCopy && move.turnDegrees === null;
+  const placements = keepsJunctions
+    ? keepWallJunctions(solid, groups[0], move.junctions, move.offset)
+    : groups.flat();
   const revise = (changes: Partial<Move>): ToolState =>
     context.commit(createMoveDraft(context, { ...move, ...changes }));
   const canRepeat = isCopy && move.copyCount < getMaxCopyCount(move);

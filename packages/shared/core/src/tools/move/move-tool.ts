@@ -20,6 +20,7 @@ import { dragDistance } from '../gestures/distance';
 import { findLockError, listSelectedVolumes, pickHandle, selectUnderPointer } from '../selection';
 import type { ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
+import { listWallJunctions } from '../wall/wall-junctions';
 import { createMove, createMoveDraft, type Move } from './move-draft';
 import { dragOpening } from './opening-drag';
 import { dragAlongFaces } from './slide-drag';
@@ -63,7 +64,10 @@ function listMoveHandles({ host }: ToolContext): MoveHandle[] {
 }
 
 function startMove({ host, getSettings }: ToolContext, anchor: Vec3): Move {
-  return createMove(listGroups(host.getSolid(), host.getSelection()), anchor, getSettings().isCopying);
+  const solid = host.getSolid();
+  const groups = listGroups(solid, host.getSelection());
+  const junctions = groups.length === 1 ? listWallJunctions(solid, groups[0]) : [];
+  return { ...createMove(groups, anchor, getSettings().isCopying), junctions };
 }
 
 function dragHandle(context: ToolContext, handle: MoveHandle, press: ToolPointer): ToolState {

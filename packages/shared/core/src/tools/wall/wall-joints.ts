@@ -4,6 +4,8 @@ import {
   dotVectors,
   getAxis,
   measureDistance,
+  offsetPoint,
+  scaleVector,
   transformPoint,
   type Ray,
   type Ring,
@@ -16,7 +18,9 @@ import {
   isHorizontal,
   isParallel,
   isPointInVolume,
+  isPointOnFace,
   isSameDirection,
+  listFaces,
   listRings,
   measureAlong,
   replaceRings,
@@ -33,7 +37,8 @@ const MAX_MITRE_LENGTH = 12;
 const MIN_JUNCTION_SINE = 0.15;
 
 /** `start` is the end at the wall's local origin. */
-export type WallEndName = 'start' | 'end';
+export const WALL_END_NAMES = ['start', 'end'] as const;
+export type WallEndName = (typeof WALL_END_NAMES)[number];
 
 export interface WallEnd {
   wallId: string;
@@ -44,7 +49,7 @@ export interface WallEnd {
 /** The indexes of an end's corners in a wall's outline: on its side at y = 0, then on its other side. */
 const CORNER_INDEXES = { start: [0, 3], end: [1, 2] } as const;
 
-function isJoinableWall({ volume, world }: Placement): boolean {
+export function isJoinableWall({ volume, world }: Placement): boolean {
   if (volume.kind !== 'wall' || isCut(volume) || !isSameDirection(getAxis(world, 2), UP)) return false;
   const [ring] = listRings(volume);
   return (
@@ -63,6 +68,14 @@ function getEndPoint(
   return transformPoint(world, [first + (second - first) * fraction, volume.dims.y * fraction, height]);
 }
 
+function getEndCenter(wall: Placement, name: WallEndName): Vec3 {
+  return getEndPoint(wall, name, 0.5, wall.volume.dims.z / 2);
+}
+
+export function doesEndTouch(wall: Placement, name: WallEndName, other: Placement): boolean {
+  return isPointInVolume(other, getEndCenter(wall, name), CONTACT_TOLERANCE);
+}
+
 interface WallEndQuery {
   point: Vec3;
   radius: number;
@@ -79,14 +92,9 @@ export function findFreeWallEnd(solid: OptionSolid, query: WallEndQuery): WallEn
       (wall) => wall.volume.id !== query.wallId && isJoinableWall(wall),
     );
   const ends = listWallsNear(query.point, query.radius).flatMap((wall) =>
-    (['start', 'end'] as const).flatMap((name) => {
-      const center = getEndPoint(wall, name, 0.5, wall.volume.dims.z / 2);
-      if (
-        listWallsNear(center).some(
-          (other) => other !== wall && isPointInVolume(other, center, CONTACT_TOLERANCE),
-        )
-      )
-        return [];
+    WALL_END_NAMES.flatMap((name) => {
+      const neighbors = listWallsNear(getEndCenter(wall, name));
+      if (neighbors.some((other) => other !== wall && doesEndTouch(wall, name, other))) return [];
       // Two starts or two ends meet when the walls run in opposite directions, which swaps left and right.
       const point = getEndPoint(
         wall,
@@ -151,6 +159,13 @@ export function joinWalls(
   return joined && otherJoined && [joined, otherJoined];
 }
 
+function cutEndToPlane(wall: Placement, name: WallEndName, point: Vec3, normal: Vec3): Placement | null {
+  const positions = listSideLines(wall).map(
+    ({ origin, direction }) => measureAlong(origin, point, normal) / dotVectors(direction, normal),
+  );
+  return setEndCorners(wall, name, positions);
+}
+
 /** Returns `wall` with its end cut to the upright face that it meets at `point`, or null when it meets none. */
 export function trimToFace(
   solid: OptionSolid,
@@ -169,9 +184,25 @@ export function trimToFace(
     -MIN_JUNCTION_SINE,
     (contact) => sign * dotVectors(contact.plane.normal, direction),
   )?.plane;
-  if (!plane) return null;
-  const positions = listSideLines(wall).map(
-    ({ origin }) => measureAlong(origin, plane.origin, plane.normal) / dotVectors(direction, plane.normal),
+  return plane ? cutEndToPlane(wall, name, plane.origin, plane.normal) : null;
+}
+
+/** Lengthens or shortens one end of `wall` to the nearest face of `targets` that its centre line crosses. */
+export function extendToWalls(
+  wall: Placement,
+  name: WallEndName,
+  targets: readonly Placement[],
+): Placement | null {
+  const center = getEndCenter(wall, name);
+  const outward = scaleVector(getAxis(wall.world, 0), name === 'start' ? -1 : 1);
+  const crossings = targets.flatMap((target) =>
+    listFaces(target).flatMap((face) => {
+      const sine = dotVectors(face.normal, outward);
+      if (sine > -MIN_JUNCTION_SINE) return [];
+      const distance = measureAlong(center, face.corners[0], face.normal) / sine;
+      return isPointOnFace(target, face, offsetPoint(center, outward, distance)) ? [{ face, distance }] : [];
+    }),
   );
-  return setEndCorners(wall, name, positions);
+  const face = findLowest(crossings, Infinity, ({ distance }) => Math.abs(distance))?.face;
+  return face ? cutEndToPlane(wall, name, face.corners[0], face.normal) : null;
 }

@@ -1,6 +1,7 @@
 import { measureDistance, type Vec3 } from '../../math';
-import { PROBE_DISTANCE, type WorkPlane } from '../../shapes';
+import { intersectWorkPlane, PROBE_DISTANCE, UP, type WorkPlane } from '../../shapes';
 import {
+  createGridPlane,
   createLevelSurface,
   createSnap,
   dropToFloor,
@@ -17,7 +18,7 @@ import { awaitStartPoint } from '../gestures/start-point';
 import type { DimensionInput, ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
 import { createWallDraft, LINE_FRACTIONS, type WallNode } from './wall-draft';
-import { findFreeWallEnd, type WallEndName } from './wall-joints';
+import { findFreeWallEnd, type WallEnd, type WallEndName } from './wall-joints';
 
 /** In pick radii: a drag this long, from this far off the chain's end, draws a separate wall. */
 const NEW_CHAIN_DISTANCE = 4;
@@ -49,7 +50,11 @@ function createNode(
 function snapToWallEnd(context: ToolContext, endName: WallEndName, snap: Snap, pointer: ToolPointer): Snap {
   if (pointer.isSnapSuspended) return snap;
   const radius = Math.max(getPickRadius(pointer, snap.point), 1.1 * context.getSettings().wallThickness);
-  const { joint } = createNode(context, '', endName, snap.point, radius);
+  const findJoint = (point: Vec3 | null): WallEnd | null =>
+    point && createNode(context, '', endName, point, radius).joint;
+  // A coarse grid can move `snap.point` out of reach of the end that the pointer is on.
+  const rawPoint = intersectWorkPlane(pointer.ray, createGridPlane(context.host.getGrid(), snap.point, UP));
+  const joint = findJoint(rawPoint) ?? findJoint(snap.point);
   return joint ? createSnap('wallEnd', joint.point) : snap;
 }
 
