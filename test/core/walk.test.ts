@@ -52,6 +52,11 @@ describe('findWalkStart', () => {
     expect(findWalkStart(solid, solid.castRay(downwardRay), [0, 1, 0])).toEqual([1, 1, expect.closeTo(0.3)]);
   });
 
+  it('starts between the walls of a plan that has no slab', () => {
+    const southWall = createTestVolume({ kind: 'wall', position: [-5, -6.2, 0], size: [10, 0.2, 3] });
+    expect(findWalkStart(evaluateOption([wall, southWall]), null, [0, 1, 0])).toEqual([0, -4, 0]);
+  });
+
   it('starts on the ground in front of a mass, not on its roof', () => {
     const solid = evaluateOption([createTestVolume({ size: [10, 10, 9] })]);
     const [, y, z] = findWalkStart(solid, solid.castRay(downwardRay), [0, 1, 0]);

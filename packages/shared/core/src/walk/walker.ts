@@ -8,9 +8,11 @@ import {
   normalizeVector,
   offsetPoint,
   scaleVector,
+  type Bounds,
   type Ray,
   type Vec3,
 } from '../math';
+import { hasOpening } from '../records';
 
 export const EYE_HEIGHT = 1.6;
 
@@ -23,6 +25,8 @@ const MAX_SUBSTEP_LENGTH = 0.1;
 const MIN_FLOOR_NORMAL_Z = 0.7;
 const RAY_RESTART_OFFSET = 1e-3;
 const APPROACH_DISTANCE = 4;
+/** In metres behind the centre of the design: where a walk may start indoors, best first. */
+const INDOOR_SETBACKS = [2, 1, 3, 0];
 const UP: Vec3 = [0, 0, 1];
 const DOWN: Vec3 = [0, 0, -1];
 
@@ -79,9 +83,29 @@ export function isWalkable(normal: Vec3): boolean {
   return normal[2] >= MIN_FLOOR_NORMAL_Z;
 }
 
+function isFacingWall(solid: OptionSolid, feet: Vec3, direction: Vec3): boolean {
+  const hit = solid.castRay({ origin: offsetPoint(feet, UP, EYE_HEIGHT), direction });
+  const volume = hit && hit.distance > BODY_RADIUS ? solid.getPlacedVolume(hit.bodyId)?.volume : undefined;
+  return volume !== undefined && (volume.kind === 'wall' || hasOpening(volume));
+}
+
+/** Returns clear floor between the walls of a roofless design, such as a traced plan. */
+function findIndoorStart(solid: OptionSolid, bounds: Bounds, heading: Vec3): Vec3 | null {
+  const [centerX, centerY] = getBoundsCenter(bounds);
+  const backward = scaleVector(heading, -1);
+  for (const setback of INDOOR_SETBACKS) {
+    const origin = offsetPoint([centerX, centerY, bounds.max[2] + EYE_HEIGHT], backward, setback);
+    const hit = solid.castRay({ origin, direction: DOWN });
+    if (hit && solid.getPlacedVolume(hit.bodyId)?.volume.kind !== 'slab') continue;
+    const feet: Vec3 = hit?.point ?? [origin[0], origin[1], 0];
+    if (isFacingWall(solid, feet, heading) && isFacingWall(solid, feet, backward)) return feet;
+  }
+  return null;
+}
+
 /**
- * Returns where a walk begins: on the floor that `viewedHit` is on, or else on the ground in front of the
- * design, for someone who faces along the horizontal unit vector `heading`.
+ * Returns where a walk begins: on the floor that `viewedHit` is on, between the design's walls, or else on the
+ * ground in front of it, for someone who faces along the horizontal unit vector `heading`.
  */
 export function findWalkStart(solid: OptionSolid, viewedHit: SolidHit | null, heading: Vec3): Vec3 {
   const bounds = solid.getBounds();
@@ -92,6 +116,9 @@ export function findWalkStart(solid: OptionSolid, viewedHit: SolidHit | null, he
     const isBelowRoof = viewedHit.point[2] + EYE_HEIGHT < bounds.max[2];
     if (isBelowRoof && (owner?.kind === 'slab' || owner?.csgOp === 'subtract')) return viewedHit.point;
   }
+
+  const indoorStart = findIndoorStart(solid, bounds, heading);
+  if (indoorStart) return indoorStart;
 
   const [centerX, centerY] = getBoundsCenter(bounds);
   const footprintRadius = getBoundsRadius({
