@@ -1,6 +1,6 @@
 import type { Units } from '@basswood/core/records';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const users = pgTable('users', {
   id: text().primaryKey(),
@@ -10,7 +10,7 @@ export const users = pgTable('users', {
   /** True until the user replaces the initial `displayName`. */
   needsDisplayName: boolean().notNull().default(true),
   defaultUnits: text().$type<Units>().notNull().default('m'),
-  createdAt: instant().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 /** Each token names one row; deleting the row revokes the token. */
@@ -21,8 +21,8 @@ export const signIns = pgTable(
     userId: text()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
-    expiresAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -31,7 +31,7 @@ export const emailCodes = pgTable('email_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 /** OpenID Connect identities. */

@@ -12,7 +12,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { scenes } from './scenes';
 
 const createSceneIdColumn = () =>
@@ -27,7 +27,7 @@ const createUserIdColumn = () =>
 
 const createVersionColumns = () => ({
   /** Strictly increasing for each row, so it also serves as the row's version. */
-  updatedAt: instant()
+  updatedAt: createTimestampColumn()
     .notNull()
     .default(sql`'epoch'`),
   /** The last write to each field group, in the format of `@basswood/sync/merge`. */
@@ -49,7 +49,7 @@ export const options = pgTable(
     ...createRecordColumns(),
     name: text().notNull(),
     parentOptionId: text(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     demolishedIds: text().array().notNull().default([]),
     roomNames: jsonb().$type<Option['roomNames']>().notNull().default([]),
   },
@@ -117,7 +117,7 @@ export const sceneReferences = pgTable(
 
 export const sunStudies = pgTable('sun_studies', {
   sceneId: createSceneIdColumn().primaryKey(),
-  dateTime: instant().notNull(),
+  dateTime: createTimestampColumn().notNull(),
   timezoneOffsetMin: integer().notNull(),
   timeZone: text(),
 });

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { scenes } from './scenes';
 
 export const files = pgTable(
@@ -11,7 +11,7 @@ export const files = pgTable(
     sceneId: text().references(() => scenes.id, { onDelete: 'set null' }),
     kind: text({ enum: ['thumbnail', 'reference', 'revision'] }).notNull(),
     sizeBytes: integer().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.sceneId)],
 );

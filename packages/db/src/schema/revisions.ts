@@ -1,6 +1,6 @@
 import type { Revision } from '@basswood/core/records';
 import { foreignKey, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { memberships, scenes } from './scenes';
 
 /** `optionId` and `createdBy` have no foreign key: a revision outlives its option and its author. */
@@ -14,7 +14,7 @@ export const revisions = pgTable(
     optionId: text(),
     createdBy: text().notNull(),
     source: text().$type<Revision['source']>().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     payloadPath: text().notNull(),
     /** The name of the published option, or of the host that pushed. */
     title: text().notNull(),
@@ -33,8 +33,8 @@ export const pluginKeys = pgTable(
     userId: text().notNull(),
     name: text().notNull(),
     secretHash: text().notNull().unique('plugin_keys_secret_hash_unique'),
-    createdAt: instant().notNull(),
-    lastUsedAt: instant(),
+    createdAt: createTimestampColumn().notNull(),
+    lastUsedAt: createTimestampColumn(),
   },
   (table) => [
     foreignKey({

@@ -10,7 +10,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const scenes = pgTable(
   'scenes',
@@ -27,7 +27,7 @@ export const scenes = pgTable(
     activeOptionId: text().notNull(),
     revision: integer().notNull().default(0),
     thumbnailPath: text(),
-    updatedAt: instant().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
     /** True from the owner's request until the row and its files are purged. */
     deleted: boolean().notNull().default(false),
     northAngle: doublePrecision().notNull().default(0),
@@ -52,7 +52,7 @@ export const memberships = pgTable(
   {
     ...createMemberColumns(),
     role: text().$type<Role>().notNull(),
-    joinedAt: instant().notNull(),
+    joinedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.sceneId, table.userId] }),
@@ -66,7 +66,7 @@ export const removedMembers = pgTable(
   'removed_members',
   {
     ...createMemberColumns(),
-    removedAt: instant().notNull(),
+    removedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.sceneId, table.userId] }), index().on(table.userId)],
 );

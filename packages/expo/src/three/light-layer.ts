@@ -25,7 +25,7 @@ const SHADE_TINT = [0.92, 0.98, 1.14];
 interface Cascade {
   light: DirectionalLight;
   /** `bounds` are in the light's view, and null turns the map off. It is redrawn only when an input changes. */
-  cover(axes: WorkPlane, bounds: Bounds | null, mapSize: number, frame: Frame): void;
+  coverBounds(axes: WorkPlane, bounds: Bounds | null, mapSize: number, frame: Frame): void;
 }
 
 function fitShadowCamera(light: DirectionalLight, axes: WorkPlane, bounds: Bounds, mapSize: number): void {
@@ -56,7 +56,7 @@ function createCascade(): Cascade {
   light.shadow.radius = FILTER_RADIUS_TEXELS;
   let previousInputs: unknown[] = [];
 
-  function cover(axes: WorkPlane, bounds: Bounds | null, mapSize: number, frame: Frame): void {
+  function coverBounds(axes: WorkPlane, bounds: Bounds | null, mapSize: number, frame: Frame): void {
     // The light stays at the origin, so the shadow camera's coordinates are those of `bounds`.
     light.target.position.fromArray(scaleVector(axes.normal, -1));
     light.shadow.intensity = bounds ? 1 : 0;
@@ -76,7 +76,7 @@ function createCascade(): Cascade {
   // Every shadow sampler needs a depth texture, so an unused cascade has one of a single texel.
   light.shadow.mapSize.setScalar(1);
   light.shadow.needsUpdate = true;
-  return { light, cover };
+  return { light, coverBounds };
 }
 
 function getShadeStrength({ state: { sunDirection, isSunHoursVisible } }: Frame): number {
@@ -103,8 +103,8 @@ export function createLightLayer({ maxTextureSize }: LayerContext): ViewportLaye
     const nearBounds = casters && focus && cropLightBounds(casters, focus);
     const coversAll = casters && nearBounds && getBoundsRadius(nearBounds) === getBoundsRadius(casters);
     const isLarge = state.sunDirection !== null && width >= LARGE_PANE_WIDTH;
-    near.cover(axes, nearBounds, Math.min(maxTextureSize, isLarge ? LARGE_MAP_SIZE : MAP_SIZE), frame);
-    far.cover(axes, state.sunDirection && !coversAll ? casters : null, MAP_SIZE, frame);
+    near.coverBounds(axes, nearBounds, Math.min(maxTextureSize, isLarge ? LARGE_MAP_SIZE : MAP_SIZE), frame);
+    far.coverBounds(axes, state.sunDirection && !coversAll ? casters : null, MAP_SIZE, frame);
   }
 
   function dispose(): void {

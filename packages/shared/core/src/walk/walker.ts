@@ -12,6 +12,7 @@ import {
   type Ray,
   type Vec3,
 } from '../math';
+import { UP } from '../shapes';
 import { hasOpening } from '../records';
 
 export const EYE_HEIGHT = 1.6;
@@ -27,7 +28,6 @@ const RAY_RESTART_OFFSET = 1e-3;
 const APPROACH_DISTANCE = 4;
 /** In metres behind the centre of the design: where a walk may start indoors, best first. */
 const INDOOR_SETBACKS = [2, 1, 3, 0];
-const UP: Vec3 = [0, 0, 1];
 const DOWN: Vec3 = [0, 0, -1];
 
 /** Returns the first hit that is not part of a door, with its distance from the origin of `ray`. */

@@ -13,6 +13,7 @@ import {
   type Vec2,
   type Vec3,
 } from '@basswood/core/math';
+import { UP } from '@basswood/core/shapes';
 import { EYE_HEIGHT, findWalkStart, moveWalker } from '@basswood/core/walk';
 import { getPaneOptionId } from '~/store/editor-store';
 import { createFrameThrottle } from '../session/frame-throttle';
@@ -26,7 +27,6 @@ const MAX_TRIP_SECONDS = 2;
 const MAX_FRAME_SECONDS = 0.25;
 /** A trip ends when a step brings it closer by less than this fraction of the step's length. */
 const MIN_PROGRESS_RATIO = 0.3;
-const UP: Vec3 = [0, 0, 1];
 
 export interface WalkController {
   /** Sets the input of the stick or the keys: rightward and forward, each from -1 to 1. */

@@ -77,13 +77,13 @@ export function createComponentTool(context: ToolContext): ToolState {
   const noun = getVolumeLabel(template.volume).toLowerCase();
   const isOpening = hasOpening(template.volume);
 
-  function describe(pointer: ToolPointer): Pick<ToolState, 'draft' | 'snap'> {
+  function previewPlacement(pointer: ToolPointer): Pick<ToolState, 'draft' | 'snap'> {
     const located = locateComponent(context, template, pointer);
     return { draft: located && createComponentDraft(context, located.placement), snap: located?.snap };
   }
 
   function createPressedState(pointer: ToolPointer): ToolState {
-    const { draft, snap } = describe(pointer);
+    const { draft, snap } = previewPlacement(pointer);
     const onRelease = (): ToolState => (draft ? context.commit(draft) : context.reset());
     return {
       hint: `Let go to place the ${noun}.`,
@@ -100,7 +100,7 @@ export function createComponentTool(context: ToolContext): ToolState {
     isIdle: true,
     hint: `Tap a ${isOpening ? 'wall' : 'floor'} to place the ${noun}.`,
     actions: isOpening ? [done] : [createTurnAction(context), done],
-    onHover: (pointer) => ({ ...idle, ...describe(pointer) }),
+    onHover: (pointer) => ({ ...idle, ...previewPlacement(pointer) }),
     onPress(pointer) {
       const pressed = createPressedState(pointer);
       return pressed.draft ? pressed : null;

@@ -37,7 +37,7 @@ interface Progress {
   snap: Snap | null;
 }
 
-function advance(
+function advanceGesture(
   context: ToolContext,
   gesture: DistanceGesture,
   progress: Progress,
@@ -48,7 +48,7 @@ function advance(
   return draft ? { ...progress, distance, draft, snap } : progress;
 }
 
-function finish(context: ToolContext, gesture: DistanceGesture, progress: Progress): ToolState {
+function finishGesture(context: ToolContext, gesture: DistanceGesture, progress: Progress): ToolState {
   const distance = Math.abs(progress.distance) > ZERO_DISTANCE ? progress.distance : gesture.defaultDistance;
   const draft = distance === undefined ? null : gesture.createDraft(distance);
   return draft ? context.commit(draft) : context.reset();
@@ -71,7 +71,8 @@ function describeProgress(
 function createDraggingState(context: ToolContext, gesture: DistanceGesture, progress: Progress): ToolState {
   return {
     ...describeProgress(gesture, progress),
-    onDrag: (pointer) => createDraggingState(context, gesture, advance(context, gesture, progress, pointer)),
+    onDrag: (pointer) =>
+      createDraggingState(context, gesture, advanceGesture(context, gesture, progress, pointer)),
     isSameAt: (pointer) =>
       gesture.excludeIds !== undefined &&
       progress.snap !== null &&
@@ -79,7 +80,7 @@ function createDraggingState(context: ToolContext, gesture: DistanceGesture, pro
         snapDistance(context.getScene(), pointer, gesture, progress.measure(pointer)).distance -
           progress.distance,
       ) < ZERO_DISTANCE,
-    onRelease: () => finish(context, gesture, progress),
+    onRelease: () => finishGesture(context, gesture, progress),
   };
 }
 
@@ -121,7 +122,11 @@ function pressAgain(
     onDrag: (pointer) =>
       progress.snap && Math.abs(measure(pointer)) < MIN_SECOND_DRAG * radius
         ? state
-        : createDraggingState(context, gesture, advance(context, gesture, { ...progress, measure }, pointer)),
+        : createDraggingState(
+            context,
+            gesture,
+            advanceGesture(context, gesture, { ...progress, measure }, pointer),
+          ),
   };
   return state;
 }
@@ -134,13 +139,14 @@ function createWaitingState(context: ToolContext, gesture: DistanceGesture, prog
     ...describeProgress(gesture, progress),
     actions: [
       ...(gesture.actions ?? []),
-      { id: 'done', label: 'Done', onRun: () => finish(context, gesture, progress) },
+      { id: 'done', label: 'Done', onRun: () => finishGesture(context, gesture, progress) },
     ],
     listHandles: () =>
       progress.snap
         ? []
         : [{ id: 'distance', kind: 'arrow', origin, point: offsetPoint(origin, direction, arrowLength()) }],
-    onHover: (pointer) => createWaitingState(context, gesture, advance(context, gesture, progress, pointer)),
+    onHover: (pointer) =>
+      createWaitingState(context, gesture, advanceGesture(context, gesture, progress, pointer)),
     onPress: (pointer) => pressAgain(context, gesture, progress, pointer),
   };
 }

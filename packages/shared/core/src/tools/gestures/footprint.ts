@@ -45,7 +45,7 @@ function chooseFace(context: ToolContext, footprint: Footprint, pointer: ToolPoi
   return { ...footprint, contact, plane: { ...plane, origin } };
 }
 
-function advance(
+function advanceGesture(
   context: ToolContext,
   gesture: FootprintGesture,
   progress: Progress,
@@ -104,7 +104,7 @@ function createFootprintState(
   const hasArea = footprint.size.every(isUsableSize);
   const draft = gesture.createDraft(footprint);
   const follow = (pointer: ToolPointer): ToolState =>
-    createFootprintState(context, gesture, advance(context, gesture, progress, pointer));
+    createFootprintState(context, gesture, advanceGesture(context, gesture, progress, pointer));
   const state: ToolState = {
     hint: 'Go to the opposite corner, or type a size.',
     draft: hasArea ? draft : null,
