@@ -253,3 +253,25 @@ test("in Helsinki, a tall and a low option leave a neighbour's yard different sh
   await expect(page.getByText(/^[\d,]{3,} m² of ground loses .*, 0 m² gains$/)).toBeVisible();
   expect(await listBands(editor, SUN_CHANGE_COLORS, groundBehindBlock, 1)).toEqual([0]);
 });
+
+test('closing a loop sketched from Sun study makes it a sun area', async ({
+  page,
+  server,
+  createUser,
+  openEditor,
+}) => {
+  const user = await createUser('Aino');
+  const { sceneId } = await server.seedScene(user, {
+    name: 'Plot',
+    mapContext: { origin: LONDON, radius: 100 },
+  });
+  const editor = await openEditor(user, sceneId, { pose: createOverheadPose([0, 0, 0], 90) });
+  const corners = createRectangle(-5, -5, 10, 10);
+
+  await editor.openPanel('Sun study');
+  await editor.press('Sketch a loop');
+  for (const [x, y] of [...corners, corners[0]]) await editor.tap([x, y, 0]);
+  await pressControl(page, 'Save');
+
+  await expect(page.getByRole('group', { name: 'Garden, Option A: 100%' })).toBeVisible();
+});

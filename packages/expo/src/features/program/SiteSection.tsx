@@ -15,7 +15,10 @@ import {
   useSession,
   useUnits,
 } from '~/features/editor/session/hooks';
+import type { EditorSession } from '~/features/editor/session/types';
+import { showToast } from '~/lib/toast';
 import { FigureLine } from './FigureLine';
+import { startLoopSketch } from './loop-sketch';
 import { submitSiteOutline } from './program-actions';
 
 function SiteFigures({ outline, floorArea }: { outline: Ring; floorArea: number }): ReactElement {
@@ -46,6 +49,15 @@ function listSceneOutlines({ strokes }: SceneDocument): ReturnType<typeof listSi
   return listSiteOutlines([...strokes.values()]);
 }
 
+function sketchSiteOutline(session: EditorSession): void {
+  startLoopSketch(session, (loop) => {
+    const [site] = listSiteOutlines([loop]);
+    if (site) submitSiteOutline(session, site.outline);
+    else showToast('That loop encloses too little ground for a site.');
+    session.store.setState({ panel: 'program' });
+  });
+}
+
 const OutlineMenu = memo(function OutlineMenu({ label }: { label: string }): ReactElement {
   const session = useSession();
   const units = useUnits();
@@ -57,9 +69,8 @@ const OutlineMenu = memo(function OutlineMenu({ label }: { label: string }): Rea
   }));
   const sketchItem = {
     label: 'Sketch a loop',
-    detail: 'Close it, then choose it here.',
     icon: 'draw' as const,
-    onSelect: () => session.store.setState({ tool: 'sketch', panel: null, comparison: null }),
+    onSelect: () => sketchSiteOutline(session),
   };
   return (
     <Menu

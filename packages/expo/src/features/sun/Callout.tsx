@@ -2,6 +2,7 @@ import type { Vec3 } from '@basswood/core/math';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
 import { useLayout } from '~/lib/use-layout';
@@ -14,11 +15,12 @@ interface CalloutProps {
   point: Vec3;
   caption?: string;
   text: string;
+  icon?: IconName;
   isInverse?: boolean;
 }
 
 /** A label on a stem above a point of the model. */
-export function Callout({ point, caption, text, isInverse = false }: CalloutProps): ReactElement {
+export function Callout({ point, caption, text, icon, isInverse = false }: CalloutProps): ReactElement {
   const { isWide } = useLayout();
   return (
     <WorldAnchor point={point} offset={{ x: 0, y: DOT_RADIUS - BOX_HEIGHT / 2 }}>
@@ -35,9 +37,12 @@ export function Callout({ point, caption, text, isInverse = false }: CalloutProp
               {caption}
             </Text>
           )}
-          <Text variant="label" weight="heavy" tone={isInverse ? 'inverse' : 'ink'} numberOfLines={1}>
-            {text}
-          </Text>
+          <View className="flex-row items-center gap-1">
+            {icon && <Icon name={icon} size={14} tone={isInverse ? 'inverse' : 'muted'} />}
+            <Text variant="label" weight="heavy" tone={isInverse ? 'inverse' : 'ink'} numberOfLines={1}>
+              {text}
+            </Text>
+          </View>
         </View>
         <View className={clsx('w-0.5 bg-ink', isWide ? 'h-7' : 'h-3')} />
         <View className="h-2.5 w-2.5 rounded-full border-2 border-ink bg-card" />

@@ -1,5 +1,12 @@
-import { listOptions, listOptionStrokes, type Option, type SunArea } from '@basswood/core/records';
-import { canBecomeSunArea, createSunArea, findLoopAtPoint, measureOutlineArea } from '@basswood/core/sun';
+import {
+  listOptions,
+  listOptionStrokes,
+  type Option,
+  type SceneDocument,
+  type SketchStroke,
+  type SunArea,
+} from '@basswood/core/records';
+import { canBecomeSunArea, findLoopAtPoint, measureOutlineArea } from '@basswood/core/sun';
 import { formatArea } from '@basswood/core/units';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
@@ -19,14 +26,25 @@ import {
   useUnits,
 } from '~/features/editor/session/hooks';
 import type { PickResult } from '~/features/editor/session/types';
-import { createId } from '~/lib/ids';
+import { startLoopSketch } from '~/features/program/loop-sketch';
 import { showToast } from '~/lib/toast';
 import { formatShare, formatThreshold, toPercent } from './format';
-import { useProbeTaps, useSunResults } from './hooks';
-import { submitSunAreas } from './sun-actions';
+import { useProbeTaps, useSunResults, useSunState } from './hooks';
+import { openNewAreaDialog, revealSunArea, submitSunAreas } from './sun-actions';
+import { getSunStore } from './sun-store';
 import { SunAreaDialog } from './SunAreaDialog';
 
 const PICK_HINT = 'Tap inside a closed sketch loop.';
+
+function listUnusedLoops(document: SceneDocument, optionId: string): SketchStroke[] {
+  function isUsed(loop: SketchStroke): boolean {
+    const cornerKeys = new Set(loop.points.map(String));
+    return document.scene.sunAreas.some((area) =>
+      area.points.every((point) => cornerKeys.has(String(point))),
+    );
+  }
+  return listOptionStrokes(document, optionId).filter((loop) => canBecomeSunArea(loop) && !isUsed(loop));
+}
 
 function OptionShareRow({ area, option }: { area: SunArea; option: Option }): ReactElement {
   const isCurrent = useEditorState((state) => state.optionId === option.id);
@@ -78,10 +96,20 @@ function SunAreaCard({ area, onEdit }: { area: SunArea; onEdit(): void }): React
   return (
     <View className="-mt-2 gap-1">
       <ListRow
-        icon="vector-square"
         title={area.name}
         subtitle={`Share of ${areaText} that gets ${formatThreshold(area)}`}
-        trailing={menu}
+        trailing={
+          <View className="flex-row">
+            <IconButton
+              variant="flat"
+              icon="eye-outline"
+              tone="muted"
+              label={`Show ${area.name}`}
+              onPress={() => revealSunArea(session, area)}
+            />
+            {menu}
+          </View>
+        }
       />
       {options.map((option) => (
         <OptionShareRow key={option.id} area={area} option={option} />
@@ -96,18 +124,17 @@ export function SunAreas(): ReactElement | null {
   const canEdit = useCanEdit();
   const optionId = useEditorState((state) => state.optionId);
   const areas = useDocument((document) => document.scene.sunAreas);
-  const loops = useDocument((document) => listOptionStrokes(document, optionId).filter(canBecomeSunArea));
+  const loops = useDocument((document) => listUnusedLoops(document, optionId));
   const canProbe = useEditorState(
     (state) => (state.isSunHoursVisible || !state.isWalking) && state.tool === null && !state.comparison,
   );
   const [isPicking, setIsPicking] = useState(false);
-  const [editedArea, setEditedArea] = useState<SunArea | null>(null);
+  const editedArea = useSunState((state) => state.editedArea);
+  const setEditedArea = (area: SunArea | null): void => getSunStore(session).setState({ editedArea: area });
 
-  function startArea(loop: (typeof loops)[number]): void {
+  function startArea(loop: SketchStroke): void {
     setIsPicking(false);
-    setEditedArea(
-      createSunArea(createId(), areas.length === 0 ? 'Garden' : `Area ${areas.length + 1}`, loop),
-    );
+    openNewAreaDialog(session, loop);
   }
 
   function pickLoop({ point }: PickResult): void {
@@ -117,18 +144,15 @@ export function SunAreas(): ReactElement | null {
   }
 
   function addArea(): void {
-    if (loops.length === 1) return startArea(loops[0]);
-    if (loops.length > 1) return setIsPicking(true);
-    session.store.setState({ tool: 'sketch', panel: null, comparison: null });
-    showToast('Draw a closed loop, then add it in Sun study.');
+    if (loops.length === 1) startArea(loops[0]);
+    else setIsPicking(true);
   }
 
   useProbeTaps(canProbe && !isPicking);
   useTapHandler(isPicking ? { hint: PICK_HINT, onTap: pickLoop } : null);
   if (areas.length === 0 && !canEdit) return null;
 
-  const emptyText =
-    'Turn a closed sketch loop into a garden or a yard, and see how much sun each option leaves it.';
+  const emptyText = 'Outline a garden or a yard, and see how much sun each option leaves it.';
   const caption =
     areas.length > 0 ? 'Indicative: direct sun under a clear sky, without trees or terrain.' : emptyText;
   return (
@@ -139,12 +163,15 @@ export function SunAreas(): ReactElement | null {
       <Text variant={isPicking ? 'label' : 'caption'}>{isPicking ? PICK_HINT : caption}</Text>
       {isPicking && <Button label="Cancel" size="compact" onPress={() => setIsPicking(false)} />}
       {canEdit && !isPicking && (
-        <Button
-          label={loops.length > 0 ? 'Add a sun area' : 'Sketch a loop'}
-          icon={loops.length > 0 ? 'plus' : 'draw'}
-          size="compact"
-          onPress={addArea}
-        />
+        <>
+          {loops.length > 0 && <Button label="Add a sun area" icon="plus" size="compact" onPress={addArea} />}
+          <Button
+            label="Sketch a loop"
+            icon="draw"
+            size="compact"
+            onPress={() => startLoopSketch(session, (loop) => openNewAreaDialog(session, loop))}
+          />
+        </>
       )}
       {editedArea && <SunAreaDialog area={editedArea} onClose={() => setEditedArea(null)} />}
     </PanelSection>

@@ -1,5 +1,6 @@
 import { formatDayAndMonth, formatDuration, MIN_CHANGE_HOURS, type SunDay } from '@basswood/core/sun';
 import { formatArea } from '@basswood/core/units';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '~/components/SegmentedControl';
@@ -92,15 +93,24 @@ function AreaTable(): ReactElement {
 
 /** Compare's figures in its Sun hours mode. */
 export function SunComparison(): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
+  const hasAreas = useDocument((document) => document.scene.sunAreas.length > 0);
   const day = useSunState((state) => state.day);
   if (!day) return <MissingOrigin />;
 
   if (!isWide) {
     return (
       <View className="gap-4">
-        <MapControls day={day} />
-        <AreaTable />
+        <View className={isLandscape ? 'flex-row-reverse gap-8' : 'gap-2.5'}>
+          {(hasAreas || isLandscape) && (
+            <View className={clsx(isLandscape && 'flex-1')}>
+              <AreaTable />
+            </View>
+          )}
+          <View className={clsx(isLandscape && 'flex-1')}>
+            <MapControls day={day} />
+          </View>
+        </View>
         <DateControls day={day} />
         <ScaleMenu />
       </View>

@@ -42,7 +42,7 @@ function SunControls({ day }: { day: SunDay }): ReactElement {
   const isSunHours = useEditorState((state) => state.isSunHoursVisible);
 
   useEffect(() => {
-    session.store.setState({ tool: null });
+    session.store.setState({ tool: null, selection: [] });
     revealSunPath(session);
   }, [session]);
 
@@ -64,11 +64,13 @@ function SunControls({ day }: { day: SunDay }): ReactElement {
           {isSunHours ? <HoursControls /> : <TimeControls day={day} />}
         </PanelSection>
         <ProbeDetails day={day} />
+        {isSunHours && <SunAreas />}
         <PanelSection>
           <DateControls day={day} />
           {isSunHours && <TimeControls day={day} />}
           <SunFigures day={day} />
         </PanelSection>
+        {!isSunHours && <SunAreas />}
       </>
     );
   }
@@ -84,10 +86,12 @@ function SunControls({ day }: { day: SunDay }): ReactElement {
         </PanelSection>
       )}
       <ProbeDetails day={day} />
+      {isSunHours && <SunAreas />}
       <PanelSection>
         <TimeControls day={day} />
         <SunFigures day={day} />
       </PanelSection>
+      {!isSunHours && <SunAreas />}
     </>
   );
 }
@@ -103,7 +107,6 @@ export function SunPanel(): ReactElement {
       {day ? (
         <>
           <SunControls day={day} />
-          <SunAreas />
           <NorthControl northAngle={day.site.northAngle} />
         </>
       ) : (

@@ -28,8 +28,8 @@ import { commitSunSetting, previewMinutes } from './sun-actions';
 
 // In layout points. Each box is centered on the path, and reaches as far as its offset label does.
 const SUN_BOX = { width: 52, height: 110 };
-const HORIZON_LABEL = { width: 64, height: 60, offset: { x: 0, y: 32 } };
-const HOUR_LABEL = { width: 56, height: 28, offset: { x: 0, y: -20 } };
+const HORIZON_LABEL = { width: 64, height: 104, offset: { x: 0, y: 32 } };
+const HOUR_LABEL = { width: 56, height: 62, offset: { x: 0, y: -20 } };
 
 interface SunPathProps {
   day: SunDay;

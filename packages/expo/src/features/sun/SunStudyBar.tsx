@@ -1,19 +1,38 @@
 import { SIZES } from '@basswood/config/tokens';
 import { formatClockMinutes, formatDayAndMonth } from '@basswood/core/sun';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
 import { Text } from '~/components/Text';
-import { useEditorState, useSession } from '~/features/editor/session/hooks';
+import { useDocument, useEditorState, useSession } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
-import { useSunState } from './hooks';
+import { formatShare } from './format';
+import { useSunResults, useSunState } from './hooks';
 import { HoursLegend, SunStatus } from './Legend';
 import { endSunStudy } from './sun-actions';
 import { isSunBelowHorizon } from './sun-store';
 
 /** On a phone the bar stands to the right of the compass. */
 const COMPASS_CLEARANCE = SIZES.touchTarget + 8;
+const MAX_AREA_COUNT = 3;
+
+/** Keeps the shares in view while a volume is edited, when the callouts give way to its dimensions. */
+function AreaShares(): ReactNode {
+  const optionId = useEditorState((state) => state.optionId);
+  const areas = useDocument((document) => document.scene.sunAreas);
+  const shares = useSunResults((results) => results.areaShares[optionId]);
+  return areas.slice(0, MAX_AREA_COUNT).map(({ id, name }) => (
+    <View key={id} className="mx-3 flex-row justify-between gap-3 border-t border-hairline py-1.5">
+      <Text variant="label" weight="regular" numberOfLines={1} className="max-w-40">
+        {name}
+      </Text>
+      <Text variant="label" weight="heavy">
+        {formatShare(shares?.get(id))}
+      </Text>
+    </View>
+  ));
+}
 
 function StudySummary(): ReactElement {
   const session = useSession();
@@ -58,6 +77,7 @@ function StudySummary(): ReactElement {
           <SunStatus caption="Hours of direct sun" />
         </View>
       )}
+      <AreaShares />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { SunArea } from '@basswood/core/records';
 import type {
   ClockTime,
   StudyRegion,
@@ -31,6 +32,8 @@ export interface SunState extends SunSetting {
   /** Replaces the scene's `northAngle` while its slider is dragged. */
   northPreview: number | null;
   probe: SurfacePoint | null;
+  /** The area whose dialog is open. A new one is not in the scene yet. */
+  editedArea: SunArea | null;
   /** Derived. Null unless the study is shown and the scene has a geo origin. */
   day: SunDay | null;
   region: StudyRegion | null;
@@ -62,6 +65,7 @@ export const getSunStore = defineSessionValue(() =>
     regionScale: 1,
     northPreview: null,
     probe: null,
+    editedArea: null,
     day: null,
     region: null,
   })),

@@ -53,7 +53,14 @@ export function createSunGuideLayer(getGuides: () => SunGuides): ViewportLayer {
   const hourDots = createPointMarks({ color: COLORS.card, diameter: 9 });
   const horizonDots = createPointMarks({ color: COLORS.amber, diameter: 14, depthTest: false });
   const areaOutlines = createCasedLines({ color: COLORS.card, width: 2.5 });
-  const parts = [horizon, hiddenPath, path, hourDots, horizonDots, areaOutlines];
+  const hiddenOutlines = createWideLines({
+    color: COLORS.ink,
+    width: 1.5,
+    dashLength: 4,
+    depthTest: false,
+    renderOrder: 0,
+  });
+  const parts = [horizon, hiddenPath, path, hourDots, horizonDots, hiddenOutlines, areaOutlines];
   const object = new Group().add(...parts.map((part) => part.object));
   let previousInputs: unknown[] = [];
 
@@ -61,7 +68,7 @@ export function createSunGuideLayer(getGuides: () => SunGuides): ViewportLayer {
     const { day, region, hasPath } = getGuides();
     object.visible = day !== null;
     const { sunAreas } = document.scene;
-    const inputs = [day, region, hasPath, sunAreas, state.isSunHoursVisible];
+    const inputs = [day, region, hasPath, sunAreas, state.isSunHoursVisible, state.isWalking];
     if (!day || !region || shallow(inputs, previousInputs)) return;
     previousInputs = inputs;
 
@@ -77,7 +84,9 @@ export function createSunGuideLayer(getGuides: () => SunGuides): ViewportLayer {
     path.setSegments(pathSegments);
     hourDots.setPoints(toPoints(day.daylight.flatMap((interval) => listRoundTimes(day, interval, 60))));
     horizonDots.setPoints(toPoints([day.sunriseMs, day.sunsetMs]));
-    areaOutlines.setSegments(sunAreas.flatMap((area) => listPolylineSegments(area.points, true)));
+    const areaSegments = sunAreas.flatMap((area) => listPolylineSegments(area.points, true));
+    hiddenOutlines.setSegments(state.isWalking ? [] : areaSegments);
+    areaOutlines.setSegments(areaSegments);
   }
 
   return { object, update, dispose: () => disposeObject(object) };
