@@ -27,6 +27,15 @@ describe('option pills', () => {
 describe('callouts', () => {
   const area = { width: 700, height: 600, top: 100 };
 
+  it('moves a label off a room label', () => {
+    const anchor = { x: 300, y: 300 };
+    const [preferredOffset] = placeCallouts([anchor], area);
+    const roomLabelCenter = { x: anchor.x + preferredOffset.x, y: anchor.y + preferredOffset.y };
+    expect(placeCallouts([anchor], area, [roomLabelCenter])).toEqual([
+      { x: preferredOffset.x, y: -preferredOffset.y },
+    ]);
+  });
+
   it('sends two labels of one point in different directions', () => {
     const anchor = { x: 300, y: 300 };
     expect(placeCallouts([anchor, anchor], area).map((offset) => Math.sign(offset!.y))).toEqual([-1, 1]);

@@ -26,8 +26,11 @@ export function AreaComparison(): ReactElement {
   }
 
   const typeRows = listProgramTypes(useProgramTypes(), [before, after])
-    .map(({ key, name, color }) => createTypeRow(name, key, color))
-    .filter(hasArea);
+    .map(({ key, name, color, targetArea }) => ({
+      ...createTypeRow(name, key, color),
+      target: targetArea === null ? undefined : convertArea(targetArea, units),
+    }))
+    .filter((row) => hasArea(row) || row.target !== undefined);
   const barScale = typeRows.reduce((max, row) => Math.max(max, row.before, row.after), 0);
   const rows = [
     ...typeRows.map((row) => ({ ...row, barScale })),

@@ -12,6 +12,7 @@ import { useEditorState, useUnits } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { WorldAnchor } from '~/features/editor/viewport/WorldAnchor';
+import { useMeasurements } from '~/features/section/hooks';
 import { placeCallouts } from './callout-layout';
 import { formatVolumeDifference } from './figure-text';
 import { useComparisonState } from './hooks';
@@ -70,6 +71,7 @@ export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactE
   const { maxCount, rightMargin } = useEditorLayout().isWide ? WIDE_LAYOUT : PHONE_LAYOUT;
   const regions = useComparisonState((state) => state.change?.regions);
   const clipPlane = useEditorState((state) => state.clipPlane);
+  const rooms = useMeasurements(pane.optionId)?.rooms;
   const [offsets, setOffsets] = useState<(ScreenPoint | null)[]>([]);
 
   const callouts = useMemo(() => {
@@ -86,18 +88,16 @@ export function ChangeCallouts({ controlsTop }: { controlsTop: number }): ReactE
     function updateOffsets(): void {
       const { width, height, projectPoint } = pane.getView();
       const anchors = callouts.map(({ anchor }) => projectPoint(anchor));
-      const next = placeCallouts(anchors, {
-        width: width - rightMargin,
-        height,
-        top: controlsTop + SIZES.touchTarget,
-      });
+      const area = { width: width - rightMargin, height, top: controlsTop + SIZES.touchTarget };
+      const roomLabelCenters = rooms?.flatMap(({ labelPoint }) => projectPoint(labelPoint) ?? []);
+      const next = placeCallouts(anchors, area, roomLabelCenters);
       setOffsets((current) =>
         next.every((offset, index) => shallow(offset, current[index])) ? current : next,
       );
     }
     updateOffsets();
     return pane.subscribe(updateOffsets);
-  }, [pane, callouts, controlsTop, rightMargin]);
+  }, [pane, callouts, rooms, controlsTop, rightMargin]);
 
   const placedCallouts = callouts.flatMap((callout, index) =>
     offsets[index] ? { ...callout, offset: offsets[index] } : [],

@@ -11,7 +11,7 @@ import { FigureTabs } from './FigureTabs';
 
 /** Parts of a phone's height. */
 const TABS_HEIGHT_RATIOS = { portrait: 0.31, landscape: 0.28 };
-const SUN_HEIGHT_RATIO = 0.2;
+const SUN_HEIGHT_RATIOS = { portrait: 0.26, landscape: 0.32 };
 
 function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
   return (
@@ -37,13 +37,14 @@ function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
 }
 
 function PhoneFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
-  const { width, height, isLandscape } = useLayout();
+  const { height, isLandscape } = useLayout();
+  const orientation = isLandscape ? 'landscape' : 'portrait';
   const [isExpanded, setIsExpanded] = useState(false);
   if (isSunHours) {
     return (
       <ScrollView
-        style={{ height: Math.round(Math.max(width, height) * SUN_HEIGHT_RATIO) }}
-        contentContainerClassName="px-gutter py-3.5"
+        style={{ height: Math.round(height * SUN_HEIGHT_RATIOS[orientation]) }}
+        contentContainerClassName="px-gutter py-3"
       >
         <SunComparison />
       </ScrollView>
@@ -66,7 +67,7 @@ function PhoneFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
       {isExpanded && (
         <View
           className="border-t border-hairline"
-          style={{ height: Math.round(height * TABS_HEIGHT_RATIOS[isLandscape ? 'landscape' : 'portrait']) }}
+          style={{ height: Math.round(height * TABS_HEIGHT_RATIOS[orientation]) }}
         >
           <FigureTabs />
         </View>

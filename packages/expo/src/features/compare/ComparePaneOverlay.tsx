@@ -12,6 +12,8 @@ import { closeComparison, setPaneOption, updateComparison } from './compare-acti
 
 /** From the divider between the panes of a phone to their controls. */
 const DIVIDER_MARGIN = 10;
+/** Keeps a turned phone's controls clear of the view rail. */
+const RAIL_CLEARANCE = 56;
 
 const PANE_NAMES = { before: 'First', after: 'Second' };
 
@@ -57,10 +59,11 @@ export function ComparePaneOverlay(): ReactElement | null {
 
   const isAfter = role === 'after';
   const hasSideDivider = isSplit && !isWide && !isStacked;
+  const outerMargin = margins.right + (hasSideDivider ? RAIL_CLEARANCE : 0);
   const position = {
     top: isSplit && isStacked ? DIVIDER_MARGIN : contentTop,
     left: hasSideDivider && isAfter ? DIVIDER_MARGIN : margins.left,
-    right: hasSideDivider && !isAfter ? DIVIDER_MARGIN : margins.right,
+    right: hasSideDivider && !isAfter ? DIVIDER_MARGIN : outerMargin,
   };
 
   return (
@@ -71,7 +74,7 @@ export function ComparePaneOverlay(): ReactElement | null {
           label={`${PANE_NAMES[role]} option`}
           optionId={optionId}
           onChange={(id) => setPaneOption(session, role, id)}
-          className={clsx('shrink', isWide ? 'max-w-72' : 'max-w-52', (isWide || !isSplit) && 'mr-auto')}
+          className={clsx('shrink', isWide ? 'max-w-72' : 'max-w-52', (!isStacked || !isSplit) && 'mr-auto')}
         />
         {(!isWide || !isSplit) && <PaneSizeControls role={role} />}
         {isWide && (isAfter || !isSplit) && (

@@ -11,13 +11,14 @@ import { chooseDecimals } from './figure-text';
 import { useComparedOption } from './hooks';
 
 /** A narrower window has no room for the bars beside the figures. */
-const MIN_CHART_WINDOW_WIDTH = 1200;
+const MIN_CHART_WINDOW_WIDTH = 1280;
 
 export interface ComparisonRow {
   label: string;
   /** In the unit that the label or the header names. */
   before: number;
   after: number;
+  target?: number;
   swatch?: string;
   /** The value that spans the whole chart. Without it the row has no bars. */
   barScale?: number;
@@ -29,7 +30,7 @@ function useColumnLayout(): { hasChart: boolean; labelClass: string; cellClass: 
   const hasChart = isWide && width >= MIN_CHART_WINDOW_WIDTH;
   return {
     hasChart,
-    labelClass: hasChart ? 'w-40' : 'flex-1',
+    labelClass: hasChart ? 'w-56' : 'flex-1',
     cellClass: clsx('pl-2 text-right', isWide ? 'w-32' : 'w-[72px]'),
   };
 }
@@ -80,7 +81,16 @@ function HeaderRow({ title, unit }: { title: string; unit?: string }): ReactElem
   );
 }
 
-function FigureRow({ label, before, after, swatch, barScale, isTotal = false }: ComparisonRow): ReactElement {
+function FigureRow({
+  label,
+  before,
+  after,
+  target,
+  swatch,
+  barScale,
+  isTotal = false,
+}: ComparisonRow): ReactElement {
+  const { isWide } = useLayout();
   const { hasChart, labelClass, cellClass } = useColumnLayout();
   const weight = isTotal ? 'heavy' : 'regular';
   const decimals = Math.min(1, Math.max(...[before, after, after - before].map(chooseDecimals)));
@@ -96,9 +106,12 @@ function FigureRow({ label, before, after, swatch, barScale, isTotal = false }: 
     >
       <View role="rowheader" className={clsx('flex-row items-center gap-2', labelClass)}>
         {swatch !== undefined && <Swatch color={swatch} />}
-        <Text weight={weight} numberOfLines={1} className="shrink">
-          {label}
-        </Text>
+        <View className={clsx('flex-1', isWide && 'flex-row items-baseline justify-between gap-2')}>
+          <Text weight={weight} numberOfLines={1} className="shrink">
+            {label}
+          </Text>
+          {target !== undefined && <Text variant="caption">Target {formatNumber(target)}</Text>}
+        </View>
       </View>
       {[before, after].map((value, index) => (
         <Text key={index} role="cell" weight={weight} className={cellClass}>

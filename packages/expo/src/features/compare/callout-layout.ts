@@ -31,12 +31,16 @@ function listCandidateOffsets(anchor: ScreenPoint, area: CalloutArea): ScreenPoi
   return [outwardX, -outwardX].flatMap((x) => [outwardY, -outwardY, -2 * outwardY].map((y) => ({ x, y })));
 }
 
-/** Returns the offset from each anchor to its label, or null where no space is left. Earlier anchors choose first. */
+/**
+ * Returns the offset from each anchor to its label, or null where no space is left. Earlier anchors choose first.
+ * `occupiedCenters` are the centers of other labels, which stay uncovered.
+ */
 export function placeCallouts(
   anchors: readonly (ScreenPoint | null)[],
   area: CalloutArea,
+  occupiedCenters: readonly ScreenPoint[] = [],
 ): (ScreenPoint | null)[] {
-  const labelCenters: ScreenPoint[] = [];
+  const labelCenters = occupiedCenters.slice();
 
   function isFree(center: ScreenPoint): boolean {
     return (

@@ -48,11 +48,16 @@ export function submitCopyToOption(
 
 /** Opens Compare on `pair`, or else on the current option and its nearest relative. */
 export function openComparison(session: EditorSession, pair?: ComparisonPair): void {
-  const { optionId, comparison } = session.store.getState();
+  const { optionId, comparison, isSunHoursVisible } = session.store.getState();
   const shownPair = pair ?? chooseComparisonPair(listOptions(session.getDocument()), optionId);
   if (!shownPair) return showToast('Compare needs two options. This scene has only one so far.');
   session.store.setState({
-    comparison: { mode: 'model', maximizedPane: null, ...comparison, ...shownPair },
+    comparison: {
+      mode: isSunHoursVisible ? 'sunHours' : 'model',
+      maximizedPane: null,
+      ...comparison,
+      ...shownPair,
+    },
     panel: null,
     tool: null,
     selection: [],
