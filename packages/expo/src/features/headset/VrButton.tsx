@@ -1,14 +1,17 @@
+import { SIZES } from '@basswood/config/tokens';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '~/components/Button';
-import { useSession } from '~/features/editor/session/hooks';
+import { IconButton } from '~/components/IconButton';
+import { useEditorState, useSession } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePaneController } from '~/features/editor/viewport/use-pane';
 import { showToast } from '~/lib/toast';
 import { enterVr } from './enter-vr';
 
-/** On a phone's layout the button sits beside the north mark. */
+/** On a phone's layout the button sits below the north mark. */
 const COMPASS_CLEARANCE = 56;
+const PANEL_CLEARANCE = SIZES.panelWidth + 12;
 
 /** Returns the browser's WebXR system once it reports a headset. The native app has none. */
 function useXrSystem(): XRSystem | null {
@@ -28,6 +31,7 @@ export function VrButton(): ReactElement | null {
   const pane = usePaneController();
   const xrSystem = useXrSystem();
   const { isWide, margins, contentTop } = useEditorLayout();
+  const hasPanel = useEditorState((state) => state.panel !== null);
   const [xrSession, setXrSession] = useState<XRSession | null>(null);
 
   // Leaving the scene ends VR. Ending a session that has already ended rejects, harmlessly.
@@ -46,12 +50,13 @@ export function VrButton(): ReactElement | null {
   }
 
   if (!xrSystem || pane.role !== 'single') return null;
+  const position = isWide
+    ? { top: contentTop, right: margins.right + (hasPanel ? PANEL_CLEARANCE : 0) }
+    : { top: contentTop + COMPASS_CLEARANCE, left: margins.left };
+  const LayoutButton = isWide ? Button : IconButton;
   return (
-    <View
-      className="absolute"
-      style={{ top: contentTop, left: margins.left + (isWide ? 0 : COMPASS_CLEARANCE) }}
-    >
-      <Button
+    <View className="absolute" style={position}>
+      <LayoutButton
         label={xrSession ? 'Leave VR' : 'Enter VR'}
         icon="virtual-reality"
         onPress={xrSession ? () => setXrSession(null) : startVr}

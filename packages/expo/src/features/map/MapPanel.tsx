@@ -66,7 +66,13 @@ export function MapPanel(): ReactElement {
   const hasContext = volumes.length > 0;
   const isResultEmpty = loader.data?.status === 'loaded' && loader.data.buildingCount === 0;
 
-  useEffect(() => store.setState({ tool: null }), [store]);
+  // The panel takes the viewport's taps, so it and a tool exclude each other.
+  useEffect(() => {
+    store.setState({ tool: null });
+    return store.subscribe(({ tool, panel }) => {
+      if (tool !== null && panel === 'map') store.setState({ panel: null });
+    });
+  }, [store]);
 
   function loadContext(nextOrigin: GeoOrigin): void {
     if (loader.isPending) return;
