@@ -52,6 +52,12 @@ describe('findWalkStart', () => {
     expect(findWalkStart(solid, solid.castRay(downwardRay), [0, 1, 0])).toEqual([1, 1, expect.closeTo(0.3)]);
   });
 
+  it('backs away from a wall that would fill the view', () => {
+    const slab = createTestVolume({ kind: 'slab', position: [-5, -5, 0], size: [10, 7, 0.3] });
+    const solid = evaluateOption([wall, slab]);
+    expect(findWalkStart(solid, solid.castRay(downwardRay), [0, 1, 0])[1]).toBeCloseTo(-2);
+  });
+
   it('starts between the walls of a plan that has no slab', () => {
     const southWall = createTestVolume({ kind: 'wall', position: [-5, -6.2, 0], size: [10, 0.2, 3] });
     expect(findWalkStart(evaluateOption([wall, southWall]), null, [0, 1, 0])).toEqual([0, -4, 0]);

@@ -150,8 +150,15 @@ describe('moving a wall sideways', () => {
   });
 });
 
-describe('furniture in a plan', () => {
-  it('backs onto a skewed wall that it would run into', async () => {
+describe('components in a plan', () => {
+  it('keeps a window where it is tapped at a coarse zoom', async () => {
+    const editor = await openZoomedOutPlan();
+    tapCorners(editor, 'wall', ...RECTANGLE);
+    editor.placeComponent('window', [5.3, 0.05, 0]);
+    expect(editor.getBounds().map(([x]) => x)).toEqual([4.7, 5.9]);
+  });
+
+  it('backs a sofa onto a skewed wall that it would run into', async () => {
     const editor = await openPlan();
     tapCorners(editor, 'wall', ...SKEWED_OUTLINE);
     const sofaId = editor.placeComponent('furniture-sofa', [6, 6.7, 0]);

@@ -8,6 +8,8 @@ import type { SnapScene } from './types';
 
 /** In pick radii: about a quarter of the screen. */
 const SEARCH_RADIUS = 30;
+/** In pick radii. A city's corners would hide the grid, so only an adjacent building counts. */
+const CONTEXT_SEARCH_RADIUS = 3;
 /** More sources would leave no position free of an alignment. */
 const MAX_SOURCE_COUNT = 12;
 const MAX_CANDIDATE_COUNT = 40;
@@ -43,6 +45,11 @@ export function listAlignmentSources(
   return findVolumesNear(scene.solid, point, radius)
     .filter(
       ({ volume }) => !excludeIds?.has(volume.id) && (volume.profile?.length ?? 0) <= MAX_PROFILE_POINTS,
+    )
+    .filter(
+      (placed) =>
+        placed.volume.kind !== 'context' ||
+        measureSquaredGap(placed, point) <= (CONTEXT_SEARCH_RADIUS * pickRadius) ** 2,
     )
     .sort((a, b) => measureSquaredGap(a, point) - measureSquaredGap(b, point))
     .slice(0, MAX_SOURCE_COUNT)

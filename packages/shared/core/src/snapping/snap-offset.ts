@@ -4,7 +4,7 @@ import type { ToolPointer } from '../tools/types';
 import { findBodyAlignment, listAlignmentSources } from './alignment';
 import { collectFeatures } from './features';
 import { findLowest, getPickRadius } from './pick';
-import { createSnap, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
+import { createSnap, limitSnapRadius, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
 
 /** Something that slides in `plane`, held at `plane.origin`. */
 export interface SlidingBody {
@@ -49,7 +49,7 @@ export function snapOffset(
 ): SnappedOffset {
   const heldPoint = addVectors(body.plane.origin, rawOffset);
   if (pointer.isSnapSuspended) return { offset: rawOffset, snap: createSnap('none', heldPoint) };
-  const radius = getPickRadius(pointer, heldPoint);
+  const radius = limitSnapRadius(scene, getPickRadius(pointer, heldPoint));
   const cornerSnap = snapCorner(scene, pointer, body, rawOffset, radius);
   if (cornerSnap) return cornerSnap;
 

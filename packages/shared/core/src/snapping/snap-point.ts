@@ -29,11 +29,17 @@ import {
   probeSurfaces,
   type Surface,
 } from './pick';
-import { createSnap, refineGrid, roundToStep, SNAP_REACH, type Snap, type SnapScene } from './types';
+import {
+  createSnap,
+  limitSnapRadius,
+  refineGrid,
+  roundToStep,
+  SNAP_REACH,
+  type Snap,
+  type SnapScene,
+} from './types';
 
 export const ANGLE_STEP_DEGREES = 15;
-/** In metres: the largest pick radius for angles and alignments over a reference. */
-const MAX_TRACING_RADIUS = 0.12;
 
 export interface SnappedSurface extends Surface {
   snap: Snap;
@@ -119,10 +125,8 @@ function inferPointerPoint(
   { plane, point }: Pick<Surface, 'plane' | 'point'>,
   path: readonly Vec3[],
 ): Snap {
-  const radius = getPickRadius(pointer, point);
-  return scene.castReferenceRay(pointer.ray)
-    ? inferPoint(refineGrid(scene), plane, point, Math.min(radius, MAX_TRACING_RADIUS), path)
-    : inferPoint(scene, plane, point, radius, path);
+  const snapScene = scene.castReferenceRay(pointer.ray) ? refineGrid(scene) : scene;
+  return inferPoint(snapScene, plane, point, limitSnapRadius(snapScene, getPickRadius(pointer, point)), path);
 }
 
 /** Moves `inferred` onto `edge`: along its angle line when it has one, or else by the shortest way. */

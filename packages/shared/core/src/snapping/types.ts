@@ -10,6 +10,8 @@ export interface SnapScene {
   solid: OptionSolid;
   clip: Plane | null;
   grid: Grid;
+  /** In metres. Caps the pick radius for angles, alignments and sliding volumes. */
+  maxSnapRadius?: number;
   units: Units;
   listStrokes(): SketchStroke[];
   castReferenceRay(ray: Ray): ReferenceHit | null;
@@ -60,10 +62,16 @@ export function roundToStep(value: number, step: number): number {
 }
 
 const FINE_GRID_STEPS: Record<Units, number> = { m: 0.1, ft: 3 * METRES_PER_UNIT.in };
+const FINE_SNAP_RADIUS = 0.2;
 
-/** The grid that suits the zoom is too coarse for a door, a chair or the thickness of a wall. */
+/** The grid and the reach that suit the zoom are too coarse for a door, a chair, a wall or a traced line. */
 export function refineGrid(scene: SnapScene): SnapScene {
-  return { ...scene, grid: { ...scene.grid, step: Math.min(scene.grid.step, FINE_GRID_STEPS[scene.units]) } };
+  const step = Math.min(scene.grid.step, FINE_GRID_STEPS[scene.units]);
+  return { ...scene, grid: { ...scene.grid, step }, maxSnapRadius: FINE_SNAP_RADIUS };
+}
+
+export function limitSnapRadius({ maxSnapRadius = Infinity }: SnapScene, pickRadius: number): number {
+  return Math.min(pickRadius, maxSnapRadius);
 }
 
 /** True when the pointer has caught on nothing in the model. */

@@ -83,6 +83,14 @@ export function isWalkable(normal: Vec3): boolean {
   return normal[2] >= MIN_FLOOR_NORMAL_Z;
 }
 
+/** Steps back on the same level, so that a wall does not fill the first view. */
+function backAwayFromWall(solid: OptionSolid, feet: Vec3, heading: Vec3): Vec3 {
+  const hit = solid.castRay({ origin: offsetPoint(feet, UP, EYE_HEIGHT), direction: heading });
+  if (!hit || hit.distance >= APPROACH_DISTANCE) return feet;
+  const moved = moveWalker(solid, feet, scaleVector(heading, hit.distance - APPROACH_DISTANCE));
+  return Math.abs(moved[2] - feet[2]) < RAY_RESTART_OFFSET ? moved : feet;
+}
+
 function isFacingWall(solid: OptionSolid, feet: Vec3, direction: Vec3): boolean {
   const hit = solid.castRay({ origin: offsetPoint(feet, UP, EYE_HEIGHT), direction });
   const volume = hit && hit.distance > BODY_RADIUS ? solid.getPlacedVolume(hit.bodyId)?.volume : undefined;
@@ -114,7 +122,8 @@ export function findWalkStart(solid: OptionSolid, viewedHit: SolidHit | null, he
   if (viewedHit?.face && isWalkable(viewedHit.normal)) {
     const owner = solid.getPlacedVolume(viewedHit.volumeId)?.volume;
     const isBelowRoof = viewedHit.point[2] + EYE_HEIGHT < bounds.max[2];
-    if (isBelowRoof && (owner?.kind === 'slab' || owner?.csgOp === 'subtract')) return viewedHit.point;
+    if (isBelowRoof && (owner?.kind === 'slab' || owner?.csgOp === 'subtract'))
+      return backAwayFromWall(solid, viewedHit.point, heading);
   }
 
   const indoorStart = findIndoorStart(solid, bounds, heading);

@@ -29,6 +29,7 @@ import {
   findLowest,
   getPickRadius,
   getStoreyLevel,
+  limitSnapRadius,
   listAlignmentSources,
   pickSurface,
   pickVolume,
@@ -143,8 +144,9 @@ export function snapOpening(
     volume: { dims },
     rawOrigin,
   } = position;
-  const radius = getPickRadius(pointer, rawOrigin);
-  const sources = listAlignmentSources(scene, rawOrigin, radius, position.excludeIds);
+  const fineScene = refineGrid(scene);
+  const pickRadius = getPickRadius(pointer, rawOrigin);
+  const sources = listAlignmentSources(scene, rawOrigin, pickRadius, position.excludeIds);
   const guideSources: Vec3[] = [];
 
   function snapAxis(
@@ -152,6 +154,7 @@ export function snapOpening(
     size: number,
     extent: Range,
     preferred: number,
+    radius: number,
   ): { value: number; isPreferred: boolean } {
     const raw = dotVectors(rawOrigin, axis);
     const clamp = (value: number): number =>
@@ -166,17 +169,24 @@ export function snapOpening(
       SNAP_REACH.angle * radius,
     );
     if (alignment) guideSources.push(alignment.source);
-    const onGrid = extent.min + roundToStep(raw - extent.min, refineGrid(scene).grid.step);
+    const onGrid = extent.min + roundToStep(raw - extent.min, fineScene.grid.step);
     return { value: clamp(alignment ? raw + alignment.offset : onGrid), isPreferred: false };
   }
 
   const width = measureExtent(face.corners, plane.xAxis);
-  const along = snapAxis(plane.xAxis, dims.x, width, (width.min + width.max - dims.x) / 2);
+  const along = snapAxis(
+    plane.xAxis,
+    dims.x,
+    width,
+    (width.min + width.max - dims.x) / 2,
+    limitSnapRadius(fineScene, pickRadius),
+  );
   const up = snapAxis(
     plane.yAxis,
     dims.z,
     measureExtent(face.corners, plane.yAxis),
     dotVectors(position.restOrigin, plane.yAxis),
+    pickRadius,
   );
   const bottomPoint = offsetPoint(
     plane.origin,

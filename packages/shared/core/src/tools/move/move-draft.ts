@@ -46,6 +46,10 @@ export function createMove(groups: VolumeGroup[], anchor: Vec3, isCopying: boole
   };
 }
 
+export function isFineMove({ groups }: Move): boolean {
+  return groups.every(([{ volume }]) => volume.kind === 'component' || volume.kind === 'wall');
+}
+
 function createMotion({ anchor, offset, turnDegrees }: Move, repetition: number): Transform {
   const turn = createTurn(anchor, toRadians((turnDegrees ?? 0) * repetition));
   return multiplyTransforms(createTransform(scaleVector(offset, repetition)), turn);

@@ -21,7 +21,7 @@ import { findLockError, listSelectedVolumes, pickHandle, selectUnderPointer } fr
 import type { ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
 import { listWallJunctions } from '../wall/wall-junctions';
-import { createMove, createMoveDraft, type Move } from './move-draft';
+import { createMove, createMoveDraft, isFineMove, type Move } from './move-draft';
 import { dragOpening } from './opening-drag';
 import { dragAlongFaces } from './slide-drag';
 import { dragTurnHandle } from './turn-drag';
@@ -80,7 +80,7 @@ function dragHandle(context: ToolContext, handle: MoveHandle, press: ToolPointer
       hint: 'Drag along the arrow, or type a distance.',
       axis: { origin, direction },
       carried: move.groups.map(([root]) => root),
-      isFine: move.groups.every(([root]) => root.volume.kind === 'component'),
+      isFine: isFineMove(move),
       excludeIds: move.copyCount > 0 ? undefined : collectIds(move.groups.flat()),
       createDraft: (distance) =>
         createMoveDraft(context, { ...move, offset: scaleVector(direction, distance) }),

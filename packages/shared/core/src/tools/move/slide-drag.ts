@@ -29,7 +29,7 @@ import {
 import type { ToolContext, ToolState } from '../state';
 import type { ToolPointer } from '../types';
 import { findLanding, type Landing } from './landing';
-import { createMoveDraft, finishMove, type Move } from './move-draft';
+import { createMoveDraft, finishMove, isFineMove, type Move } from './move-draft';
 
 /** Below this cosine a plane is seen edge on, and a pointer cannot move within it. */
 const EDGE_ON_COSINE = 0.12;
@@ -112,8 +112,7 @@ export function dragAlongFaces(context: ToolContext, start: Move, press: ToolPoi
     pointer: ToolPointer,
     lastLanding: Landing | null,
   ): (SnappedOffset & { landing: Landing | null }) | null {
-    const currentScene =
-      root.volume.kind === 'component' ? refineGrid(context.getScene()) : context.getScene();
+    const currentScene = isFineMove(start) ? refineGrid(context.getScene()) : context.getScene();
     const footRay = getFootRay(pointer.ray);
     const landing = lastLanding && findLanding(currentScene, footRay, root.volume, lastLanding, obstacleIds);
     const point = landing?.point ?? intersectWorkPlane(footRay, plane);
