@@ -10,6 +10,7 @@ import {
   translateBounds,
   turnToHeading,
   validatePlacement,
+  validateRealDistance,
 } from '~/features/import/placement';
 import { getPlacedBounds, placeReference } from '~/three/references/placed-reference';
 import {
@@ -141,4 +142,17 @@ test('an image put on a wall is upright, unmirrored and centered on the tap', ()
   expect(findTransformError(transform)).toBeNull();
   expectCloseVector([...getAxis(transform, 1), ...getAxis(transform, 2)], [0, 0, 1, 1, 0, 0]);
   expectCloseVector(getBoundsCenter(getPlacedBounds(IMAGE_BOUNDS, { scale: 2, transform })), [5, 1, 2]);
+});
+
+describe('validateRealDistance', () => {
+  test('accepts the length of a building', () => {
+    expect(validateRealDistance(20.089, 'm').ok).toBe(true);
+  });
+
+  test('refuses a bare figure in millimetres and suggests it in metres', () => {
+    expect(validateRealDistance(8409, 'm')).toEqual({
+      ok: false,
+      reason: expect.stringContaining('type 8.409'),
+    });
+  });
 });

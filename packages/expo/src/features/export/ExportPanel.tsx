@@ -12,11 +12,17 @@ import { useDocument, useEditorState, useSession } from '~/features/editor/sessi
 import { FieldRow } from '~/features/inspector/FieldRow';
 import { OptionPicker } from '~/features/options/OptionPicker';
 import { PublishSection } from '~/features/revisions/PublishSection';
+import { ExportDrawingButton } from '~/features/section/ExportDrawingButton';
 import { ExportButton } from './ExportButton';
 
 const FORMATS = [
   { id: 'gltf', label: 'glTF', description: 'One .glb file, in metres with Y up.' },
   { id: 'obj', label: 'OBJ', description: 'A .zip of the model and its materials, in metres with Y up.' },
+  {
+    id: 'drawing',
+    label: 'Drawing',
+    description: 'A floor plan to scale, or the section that is on, as SVG or DXF.',
+  },
   { id: 'plugins', label: 'Publish to plugins', description: null },
 ] as const;
 
@@ -69,14 +75,15 @@ export function ExportPanel(): ReactElement {
   const optionId = useEditorState((state) => state.optionId);
   const [format, setFormat] = useState<(typeof FORMATS)[number]>(FORMATS[0]);
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
+  const isModelFormat = format.id === 'gltf' || format.id === 'obj';
+  const footer = isModelFormat ? (
+    <ExportButton request={{ optionId, format: format.id, settings }} />
+  ) : (
+    format.id === 'drawing' && <ExportDrawingButton icon="tray-arrow-up" size="compact" />
+  );
 
   return (
-    <Panel
-      title="Export"
-      subtitle="Take an option to another tool"
-      icon="tray-arrow-up"
-      footer={format.id !== 'plugins' && <ExportButton request={{ optionId, format: format.id, settings }} />}
-    >
+    <Panel title="Export" subtitle="Take an option to another tool" icon="tray-arrow-up" footer={footer}>
       <PanelSection>
         <FieldRow label="Option">
           <OptionPicker
@@ -98,11 +105,8 @@ export function ExportPanel(): ReactElement {
         </View>
         {format.description && <Text variant="caption">{format.description}</Text>}
       </PanelSection>
-      {format.id === 'plugins' ? (
-        <PublishSection optionId={optionId} />
-      ) : (
-        <ContentsSection optionId={optionId} settings={settings} onChange={setSettings} />
-      )}
+      {format.id === 'plugins' && <PublishSection optionId={optionId} />}
+      {isModelFormat && <ContentsSection optionId={optionId} settings={settings} onChange={setSettings} />}
     </Panel>
   );
 }

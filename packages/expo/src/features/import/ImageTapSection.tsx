@@ -1,4 +1,5 @@
 import { measureDistance, type Vec3 } from '@basswood/core/math';
+import type { Result } from '@basswood/core/records';
 import { formatLengthValue } from '@basswood/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,8 @@ import { FieldRow } from '~/features/inspector/FieldRow';
 import type { PlacedReference } from '~/three/references/placed-reference';
 import { useReferenceState } from './hooks';
 import { addScalePoint, getTapHint, moveToSurface } from './image-taps';
-import { rescaleReference } from './reference-actions';
+import { validateRealDistance } from './placement';
+import { rescaleReference, showGroundImageInPlan } from './reference-actions';
 import { getReferenceStore, type TapMode } from './reference-store';
 
 function DistanceField({
@@ -24,6 +26,13 @@ function DistanceField({
   const session = useSession();
   const units = useUnits();
   const currentDistance = measureDistance(points[0], points[1]);
+
+  function applyDistance(distance: number): Result {
+    const validation = validateRealDistance(distance, units);
+    if (!validation.ok) return validation;
+    return rescaleReference(session, placed, (placed.reference.scale * distance) / currentDistance);
+  }
+
   return (
     <FieldRow label="Real distance">
       <LengthField
@@ -31,9 +40,8 @@ function DistanceField({
         value={null}
         units={units}
         placeholder={formatLengthValue(currentDistance, units)}
-        onCommit={(distance) =>
-          rescaleReference(session, placed, (placed.reference.scale * distance) / currentDistance)
-        }
+        onCommit={applyDistance}
+        autoFocus
         className="w-1/2"
       />
     </FieldRow>
@@ -58,14 +66,15 @@ export function ImageTapSection({ placed }: { placed: PlacedReference }): ReactE
     getReferenceStore(session).setState({ tapMode: tapMode?.kind === mode.kind ? null : mode });
   }
 
+  function toggleScaling(): void {
+    if (tapMode?.kind !== 'scale') showGroundImageInPlan(session, placed);
+    toggleTapMode({ kind: 'scale', points: [] });
+  }
+
   return (
     <PanelSection>
       <View className="flex-row flex-wrap gap-2">
-        <Chip
-          label="Scale by two points"
-          isSelected={tapMode?.kind === 'scale'}
-          onPress={() => toggleTapMode({ kind: 'scale', points: [] })}
-        />
+        <Chip label="Scale by two points" isSelected={tapMode?.kind === 'scale'} onPress={toggleScaling} />
         <Chip
           label="Put on a wall"
           isSelected={tapMode?.kind === 'surface'}

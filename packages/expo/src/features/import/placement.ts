@@ -19,7 +19,7 @@ import {
 } from '@basswood/core/math';
 import { LIMITS, type Reference, type Result, type Units } from '@basswood/core/records';
 import { getHeading } from '@basswood/core/shapes';
-import { METRES_PER_UNIT } from '@basswood/core/units';
+import { formatLength, formatLengthValue, METRES_PER_UNIT } from '@basswood/core/units';
 import type { ImportedModel } from '@basswood/formats/model';
 import { getPlacedBounds, listPlacedCorners, type Placement } from '~/three/references/placed-reference';
 
@@ -150,4 +150,13 @@ export function dragToRay(bounds: Bounds, reference: Reference, ray: Ray, step: 
     scaleVector(axis, step * Math.round(dotVectors(subtractVectors(target, center), axis) / step)),
   );
   return translateTransform(reference.transform, addVectors(xOffset, yOffset));
+}
+
+/** Plans are dimensioned in millimetres, and a bare 8409 would otherwise make one kilometres wide. */
+export function validateRealDistance(distance: number, units: Units): Result {
+  if (distance <= LIMITS.maxDimension) return { ok: true, value: undefined };
+  const limit = formatLength(LIMITS.maxDimension, units);
+  const advice =
+    units === 'm' ? ` For millimetres, type ${formatLengthValue(distance * METRES_PER_UNIT.mm, units)}.` : '';
+  return { ok: false, reason: `That is over ${limit}.${advice}` };
 }

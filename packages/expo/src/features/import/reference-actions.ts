@@ -1,5 +1,6 @@
 import type { Bounds } from '@basswood/core/math';
 import type { Reference, Result } from '@basswood/core/records';
+import { CONTACT_TOLERANCE } from '@basswood/core/shapes';
 import type { EditorSession } from '~/features/editor/session/types';
 import { showToast } from '~/lib/toast';
 import {
@@ -54,6 +55,14 @@ export function rescaleReference(session: EditorSession, placed: PlacedReference
 
 export function frameBounds({ camera, store }: EditorSession, bounds: Bounds): void {
   if (!store.getState().isWalking) camera.fitBounds(bounds);
+}
+
+/** Points are hard to tap in perspective, and on a phone the sheet hides the Plan view button. */
+export function showGroundImageInPlan(session: EditorSession, { bounds }: PlacedReference): void {
+  const isOnGround = [bounds.min[2], bounds.max[2]].every((height) => Math.abs(height) < CONTACT_TOLERANCE);
+  if (!isOnGround || session.store.getState().isPlanView) return;
+  session.store.setState({ isPlanView: true });
+  frameBounds(session, bounds);
 }
 
 export function deleteReference(session: EditorSession, { id, name }: Reference): void {

@@ -3,6 +3,7 @@ import { getOrigin, toDegrees, type Vec3 } from '@basswood/core/math';
 import { hasOpening, type Result } from '@basswood/core/records';
 import { AXIS_NAMES, getHeading } from '@basswood/core/shapes';
 import { formatAngle, getSizeLabel, listResizableAxes, readAngle } from '@basswood/core/tools';
+import { formatLengthValue } from '@basswood/core/units';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '~/components/Button';
@@ -15,6 +16,9 @@ import { useUnits } from '~/features/editor/session/hooks';
 import { useToolController } from '~/features/tools/hooks';
 import { FieldRow } from './FieldRow';
 
+/** The most characters that a field shows when three share a row. */
+const MAX_NARROW_TEXT_LENGTH = 5;
+
 interface LengthRowProps {
   title: string;
   fields: { label: string; value: number; onCommit(length: number): Result }[];
@@ -26,6 +30,9 @@ export function LengthRow({ title, fields, isDisabled }: LengthRowProps): ReactE
   const units = useUnits();
   const [refusal, setRefusal] = useState<{ reason: string; valuesKey: string } | null>(null);
   const valuesKey = fields.map(({ value }) => value).join();
+  const needsWideFields =
+    units === 'ft' ||
+    fields.some(({ value }) => formatLengthValue(value, units).length > MAX_NARROW_TEXT_LENGTH);
   return (
     <View className="gap-2">
       <Text variant="label" role="heading" aria-level={3}>
@@ -44,7 +51,7 @@ export function LengthRow({ title, fields, isDisabled }: LengthRowProps): ReactE
               const result = onCommit(length);
               setRefusal(result.ok ? null : { reason: result.reason, valuesKey });
             }}
-            className={units === 'ft' ? 'min-w-[130px] flex-1' : 'flex-1'}
+            className={needsWideFields ? 'min-w-[130px] flex-1' : 'flex-1'}
           />
         ))}
       </View>

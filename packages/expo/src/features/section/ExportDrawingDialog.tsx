@@ -25,6 +25,7 @@ import type { EditorSession } from '~/features/editor/session/types';
 import type { OutputFile } from '~/lib/output-file';
 import { saveFile } from '~/lib/save-file';
 import { getPaneOptionId } from '~/store/editor-store';
+import { createPlanSetting } from './section-actions';
 import { getSectionStore, selectSetting } from './section-store';
 
 type DrawingFormat = 'svg' | 'dxf';
@@ -37,15 +38,16 @@ const FORMAT_OPTIONS = [
 /** Lets the dialog appear before the work starts, which takes a moment for a large model. */
 const DRAWING_DELAY_MS = 50;
 
-/** In Compare this draws the changed option. */
+/** In Compare this draws the changed option. While the section is off, it draws a floor plan. */
 function createCurrentDrawing(session: EditorSession): Result<Drawing> {
   const { scene, options } = session.getDocument();
   const optionId = getPaneOptionId(session.store.getState(), 'after');
+  const setting = selectSetting(getSectionStore(session).getState());
   return createDrawing({
     scene,
     option: options.get(optionId)!,
     solid: session.solids.getSolid(optionId),
-    placement: selectSetting(getSectionStore(session).getState()),
+    placement: setting.enabled ? setting : createPlanSetting(session),
   });
 }
 

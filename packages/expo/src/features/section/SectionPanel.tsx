@@ -11,7 +11,7 @@ import { Toggle } from '~/components/Toggle';
 import { Panel, PanelSection } from '~/features/editor/panel/Panel';
 import { useDocument, useEditorState, useSession, useUnits } from '~/features/editor/session/hooks';
 import { useLayout } from '~/lib/use-layout';
-import { ExportDrawingDialog } from './ExportDrawingDialog';
+import { ExportDrawingButton } from './ExportDrawingButton';
 import { useMeasurements, useSectionState } from './hooks';
 import { OffsetControl } from './OffsetControl';
 import { RoomTable } from './RoomTable';
@@ -49,7 +49,6 @@ export function SectionPanel(): ReactElement {
   const setting = useSectionState(selectSetting);
   const isStraightOn = useSectionState((state) => state.isStraightOn);
   const [isAligning, setIsAligning] = useState(false);
-  const [isExporting, setIsExporting] = useState(false);
   const { axis, turn, flipped, enabled } = setting;
   useSectionTaps(isAligning && axis !== 'z', () => setIsAligning(false));
 
@@ -64,12 +63,9 @@ export function SectionPanel(): ReactElement {
         onPress={() => setStraightOn(session, !isStraightOn)}
         {...buttonProps}
       />
-      <Button
-        label="Export drawing"
+      <ExportDrawingButton
         icon={hasIcons ? 'tray-arrow-down' : undefined}
-        variant="primary"
         isDisabled={!enabled}
-        onPress={() => setIsExporting(true)}
         {...buttonProps}
       />
     </View>
@@ -131,7 +127,6 @@ export function SectionPanel(): ReactElement {
         </View>
       </PanelSection>
       {axis === 'z' && <RoomTables />}
-      {isExporting && <ExportDrawingDialog onClose={() => setIsExporting(false)} />}
     </Panel>
   );
 }

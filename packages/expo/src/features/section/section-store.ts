@@ -47,9 +47,9 @@ export function selectSetting({ planSetting, ownSetting }: SectionState): Sectio
   return planSetting ?? ownSetting;
 }
 
-/** The border and handle give way to another panel's own guides, such as the sun's. */
-export function selectIsPlaneShown({ panel }: EditorState): boolean {
-  return panel === null || panel === 'section';
+/** The border and handle give way to a tool, and to another panel's own guides, such as the sun's. */
+export function selectIsPlaneShown({ panel, tool }: EditorState): boolean {
+  return (panel === null && tool === null) || panel === 'section';
 }
 
 /** Returns the setting that cuts the model now, or null when nothing is cut. */

@@ -7,7 +7,7 @@ import {
   isFirstPerson,
   type CameraPose,
 } from '@basswood/core/camera';
-import { getBoundsCenter } from '@basswood/core/math';
+import { getBoundsCenter, getBoundsRadius } from '@basswood/core/math';
 import { getSectionFrame, projectBounds } from '@basswood/core/section';
 import type { EditorSession } from '~/features/editor/session/types';
 import { getModelBounds } from './model-bounds';
@@ -19,6 +19,8 @@ const FILL_RATIO = { width: 0.7, height: 0.62 };
 const CARD_CLEARANCE = SIZES.panelWidth + 2 * SIZES.gutter;
 /** In metres. */
 const MIN_FITTED_SIZE = 4;
+/** A model that has grown or shrunk by more than this factor no longer suits the earlier camera. */
+const MAX_RESTORED_SIZE_RATIO = 1.5;
 
 function createStraightOnPose(session: EditorSession, setting: SectionSetting): CameraPose {
   const frame = getSectionFrame(setting);
@@ -58,17 +60,27 @@ function getViewDirectionKey(state: SectionState): string | null {
 export function attachStraightOnCamera(session: EditorSession): () => void {
   const { camera, store } = session;
   let freePose = DEFAULT_POSE;
+  let freeModelRadius = 0;
+
+  function restoreFreePose(): void {
+    const bounds = getModelBounds(session);
+    const sizeRatio = getBoundsRadius(bounds) / freeModelRadius;
+    const needsFit = Math.max(sizeRatio, 1 / sizeRatio) > MAX_RESTORED_SIZE_RATIO;
+    camera.animateToPose(needsFit ? fitPose(freePose, bounds) : freePose);
+  }
 
   return getSectionStore(session).subscribe((state, previousState) => {
     if (getViewDirectionKey(state) === getViewDirectionKey(previousState)) return;
     if (!state.isStraightOn) {
-      if (!store.getState().isWalking) camera.animateToPose(freePose);
+      if (!store.getState().isWalking) restoreFreePose();
       return;
     }
     if (store.getState().isWalking) store.setState({ isWalking: false });
     if (!previousState.isStraightOn) {
       const pose = camera.getFinalPose();
-      freePose = isFirstPerson(pose) ? fitPose(DEFAULT_POSE, getModelBounds(session)) : pose;
+      const bounds = getModelBounds(session);
+      freePose = isFirstPerson(pose) ? fitPose(DEFAULT_POSE, bounds) : pose;
+      freeModelRadius = getBoundsRadius(bounds);
     }
     camera.animateToPose(createStraightOnPose(session, selectSetting(state)));
   });

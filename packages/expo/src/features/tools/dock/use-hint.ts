@@ -16,6 +16,9 @@ export function useHint(): string {
   const isWalking = useEditorState((state) => state.isWalking);
   const optionId = useEditorState((state) => state.optionId);
   const isEmpty = useDocument((document) => listOptionVolumes(document, optionId).length === 0);
+  const hasImage = useDocument(({ references }) =>
+    [...references.values()].some(({ type, hidden }) => type === 'image' && !hidden),
+  );
   const canEdit = useCanEdit();
 
   function chooseHint(): string {
@@ -23,7 +26,10 @@ export function useHint(): string {
     if (isWalking)
       return `Drag to look. Tap where to go, or use ${hasMouse() ? 'W, A, S and D' : 'the stick'}.`;
     if (!canEdit) return 'View only. Look around, measure and compare.';
-    return isEmpty ? 'Pick Box, then drag on the ground to start.' : toolHint;
+    if (!isEmpty) return toolHint;
+    return hasImage
+      ? 'Pick Wall or Slab to trace. Plan view helps.'
+      : 'Pick Box, then drag on the ground to start.';
   }
 
   const hint = tapHint ?? chooseHint();
