@@ -5,7 +5,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '~/components/IconButton';
 import { Text } from '~/components/Text';
-import { useDocument, useEditorState, useSession } from '~/features/editor/session/hooks';
+import { useDocument, useSession } from '~/features/editor/session/hooks';
 import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { useMeasurements, useSectionState } from './hooks';
@@ -17,7 +17,6 @@ import { useControlMargins } from './use-control-margins';
 /** In metres. A plan height nearer than this to the plane belongs to the storey that is shown. */
 const SAME_STOREY_DISTANCE = 1;
 const MAP_CREDIT_HEIGHT = 26;
-const TOOL_OPTIONS_HEIGHT = 62;
 
 interface StoreyButtonProps {
   direction: 'up' | 'down';
@@ -48,17 +47,11 @@ export function DrawingCaption(): ReactElement {
   const { top, bottom } = useControlMargins();
   const { isStacked } = useEditorLayout();
   const width = useSyncExternalStore(pane.subscribe, () => 2 * pane.getView().center.x);
-  const isAboveToolOptions = useEditorState(
-    (state) => state.tool !== null && state.panel === null && !state.comparison,
-  );
   // The top of a Compare pane holds the option's name, and that of an upright phone the rail.
   const position =
     pane.role === 'single' && !isStacked
       ? { top }
-      : {
-          bottom:
-            bottom + (hasMapCredit ? MAP_CREDIT_HEIGHT : 0) + (isAboveToolOptions ? TOOL_OPTIONS_HEIGHT : 0),
-        };
+      : { bottom: bottom + (hasMapCredit ? MAP_CREDIT_HEIGHT : 0) };
 
   const planHeights = setting.axis === 'z' ? (measurements?.planHeights ?? []) : [];
   const hasStoreys = planHeights.length > 1;

@@ -2,6 +2,7 @@ import { getCameraAxes, getEyePosition, isFirstPerson, type CameraPose } from '@
 import { dotVectors, measureSignedDistance, type Plane } from '@basswood/core/math';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useEditorState, useSession } from '~/features/editor/session/hooks';
+import { useEditorLayout } from '~/features/editor/use-editor-layout';
 import { usePane } from '~/features/editor/viewport/use-pane';
 import { DrawingCaption } from './DrawingCaption';
 import { useSectionState } from './hooks';
@@ -21,6 +22,9 @@ export function SectionOverlay(): ReactNode {
   const pane = usePane();
   const isCut = useEditorState((state) => state.clipPlane !== null);
   const isPlaneShown = useEditorState(selectIsPlaneShown);
+  const { isStacked } = useEditorLayout();
+  // On an upright phone a tool's options take the caption's position.
+  const hasCaptionSpace = useEditorState(({ tool }) => tool === null || !isStacked);
   const isStraightOn = useSectionState((state) => state.isStraightOn);
   const isPlan = useSectionState((state) => selectSetting(state).axis === 'z');
   const seesCut = useSyncExternalStore(pane.subscribe, () =>
@@ -39,7 +43,7 @@ export function SectionOverlay(): ReactNode {
     <>
       {isPlan && seesCut && <RoomLabels />}
       {!isPlan && isStraightOn && <LevelLabels />}
-      {isStraightOn && <DrawingCaption />}
+      {isStraightOn && hasCaptionSpace && <DrawingCaption />}
       {!isStraightOn && isPlaneShown && <PlaneHandle />}
     </>
   );

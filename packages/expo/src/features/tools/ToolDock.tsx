@@ -107,12 +107,14 @@ function PhoneHint(): ReactElement {
 function PhoneActionRow(): ReactElement {
   const [{ isSnapEnabled }] = useToolSettings();
   const isBusy = useToolFeedback((feedback) => feedback.isBusy);
+  // Turn and Done would otherwise leave no room for the selection's name.
+  const isPlacing = useEditorState((state) => state.tool === 'component');
   return (
     <View pointerEvents="box-none" className="h-touch flex-row justify-end gap-2 pr-0.5">
       {!isBusy && <SelectionBar />}
       <ToolActions />
       {(isBusy || !isSnapEnabled) && <SnapSwitch />}
-      {!isBusy && <PrecisionMenu />}
+      {!isBusy && !isPlacing && <PrecisionMenu />}
       {!isBusy && <ComponentsButton />}
     </View>
   );
