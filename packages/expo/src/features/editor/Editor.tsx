@@ -1,3 +1,4 @@
+import { SIZES } from '@basswood/config/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -32,13 +33,23 @@ function PageTitle(): null {
   return null;
 }
 
-/** Compare's figures, or the space that a sheet takes in their place. */
-function CompareFooter(): ReactElement | null {
-  const { isStacked, sheetHeight } = useEditorLayout();
+/** The panes, and Compare's figures. In Compare they make room for a panel, so that it hides neither option. */
+function ModelArea(): ReactElement {
+  const { isStacked, sheetHeight, margins } = useEditorLayout();
   const isComparing = useEditorState((state) => state.comparison !== null);
-  const hasPanel = useEditorState((state) => state.panel !== null);
-  if (!isComparing) return null;
-  return isStacked && hasPanel ? <View style={{ height: sheetHeight }} /> : <CompareFigures />;
+  const isBesidePanel = useEditorState((state) => state.comparison !== null && state.panel !== null);
+  const panelMargin = isStacked
+    ? { marginBottom: sheetHeight }
+    : { marginRight: SIZES.panelWidth + 2 * margins.right };
+  return (
+    <View className="flex-1" style={isBesidePanel ? panelMargin : null}>
+      <View className="flex-1">
+        <Viewport />
+        <FloatingControls />
+      </View>
+      {isComparing && !(isBesidePanel && isStacked) && <CompareFigures />}
+    </View>
+  );
 }
 
 export function Editor({ onLeave }: { onLeave(): void }): ReactElement {
@@ -50,11 +61,7 @@ export function Editor({ onLeave }: { onLeave(): void }): ReactElement {
       onTouchStart={emitOutsideTouch}
     >
       <PageTitle />
-      <View className="flex-1">
-        <Viewport />
-        <FloatingControls />
-      </View>
-      <CompareFooter />
+      <ModelArea />
       <TopBar onLeave={onLeave} />
       {EDITOR_FEATURES.map(({ ScreenOverlay }, index) => ScreenOverlay && <ScreenOverlay key={index} />)}
       <PanelHost />
