@@ -115,6 +115,20 @@ test('Scenes with its menu and confirmation', async ({ page, server, createUser 
   await checkScreen(page, /^Delete/);
 });
 
+test('a menu stays on screen after the window turns', async ({ page, server, createUser }) => {
+  const user = await createUser('Mirel');
+  await server.seedScene(user, { name: 'Linden Yard' });
+  await storeCredentials(page, user);
+  await page.goto(server.url);
+  await expect(page.getByText('Owner')).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await pressControl(page, 'Actions for Linden Yard');
+
+  await expect(page.getByRole('menu')).toHaveCSS('opacity', '1');
+  await expect(page.getByRole('menu')).toBeInViewport({ ratio: 1 });
+});
+
 test('Settings', async ({ page, server, createUser }) => {
   await storeCredentials(page, await createUser(LONGEST_NAME));
   await page.goto(`${server.url}/settings`);

@@ -1,8 +1,8 @@
 import { SIZES } from '@basswood/config/tokens';
 import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './Backdrop';
 import { Icon, type IconName } from './Icon';
 import { createKeyProps } from './key-props';
@@ -36,7 +36,7 @@ export function Menu({ label, items, renderTrigger, className }: MenuProps): Rea
   const [anchor, setAnchor] = useState<Rectangle | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const pendingItem = useRef<MenuItem | null>(null);
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const closeMenu = (): void => setIsOpen(false);
 
@@ -77,7 +77,7 @@ export function Menu({ label, items, renderTrigger, className }: MenuProps): Rea
           aria-label={label}
           onAccessibilityEscape={closeMenu}
           className="absolute z-10 rounded-card"
-          style={anchor ? getMenuPlacement(anchor, contentHeight, { ...frame, insets }) : { opacity: 0 }}
+          style={anchor ? getMenuPlacement(anchor, contentHeight, { ...windowSize, insets }) : { opacity: 0 }}
         >
           <ScrollView contentContainerClassName="p-1.5" keyboardShouldPersistTaps="handled">
             {items.map((item, index) => (
