@@ -63,6 +63,13 @@ describe('Snapping', () => {
     ]);
   });
 
+  it('prefers the grid to an alignment with distant context', async () => {
+    const editor = await openEditor(createTestVolume({ kind: 'context', size: [10.03, 10, 9] }));
+    editor.tools.setTool('box');
+    editor.movePointer([10.02, -1.52, 0]);
+    expect(editor.feedback.snap).toMatchObject({ label: 'Grid', point: matchPoint([10, -1.5, 0]) });
+  });
+
   it('aligns the grid to a tapped edge', async () => {
     const skewed = createTestVolume({ size: [10, 10, 9], angle: toRadians(17) });
     const editor = await openEditor(skewed);

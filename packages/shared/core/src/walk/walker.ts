@@ -97,15 +97,14 @@ function isFacingWall(solid: OptionSolid, feet: Vec3, direction: Vec3): boolean 
   return volume !== undefined && (volume.kind === 'wall' || hasOpening(volume));
 }
 
-/** Returns clear floor between the walls of a roofless design, such as a traced plan. */
+/** Returns clear ground between the walls of a design without a slab, such as a traced plan. */
 function findIndoorStart(solid: OptionSolid, bounds: Bounds, heading: Vec3): Vec3 | null {
   const [centerX, centerY] = getBoundsCenter(bounds);
   const backward = scaleVector(heading, -1);
   for (const setback of INDOOR_SETBACKS) {
     const origin = offsetPoint([centerX, centerY, bounds.max[2] + EYE_HEIGHT], backward, setback);
-    const hit = solid.castRay({ origin, direction: DOWN });
-    if (hit && solid.getPlacedVolume(hit.bodyId)?.volume.kind !== 'slab') continue;
-    const feet: Vec3 = hit?.point ?? [origin[0], origin[1], 0];
+    if (solid.castRay({ origin, direction: DOWN })) continue;
+    const feet: Vec3 = [origin[0], origin[1], 0];
     if (isFacingWall(solid, feet, heading) && isFacingWall(solid, feet, backward)) return feet;
   }
   return null;
