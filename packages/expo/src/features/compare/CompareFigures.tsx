@@ -8,12 +8,16 @@ import { SunComparison } from '~/features/sun/SunComparison';
 import { useLayout } from '~/lib/use-layout';
 import { AreaHeadline, SolidChangeBadges, SolidChangeLines } from './ChangeSummary';
 import { FigureTabs } from './FigureTabs';
+import { useFiguresWidth } from './use-figures-width';
 
 /** Parts of a phone's height. */
 const TABS_HEIGHT_RATIOS = { portrait: 0.31, landscape: 0.28 };
 const SUN_HEIGHT_RATIOS = { portrait: 0.26, landscape: 0.32 };
+/** A narrower footer has room for the table only. */
+const MIN_WIDTH_WITH_SUMMARY = 960;
 
 function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
+  const hasSummary = useFiguresWidth() >= MIN_WIDTH_WITH_SUMMARY;
   return (
     <View className="h-[292px]">
       <View pointerEvents="none" className="absolute inset-x-0 -top-12 items-center">
@@ -25,10 +29,12 @@ function WideFigures({ isSunHours }: { isSunHours: boolean }): ReactElement {
         </ScrollView>
       ) : (
         <View className="flex-1 flex-row gap-9 pl-10 pr-gutter pt-3">
-          <View className="w-[300px] justify-between pb-[29px] pt-3">
-            <AreaHeadline />
-            <SolidChangeLines />
-          </View>
+          {hasSummary && (
+            <View className="w-[300px] justify-between pb-[29px] pt-3">
+              <AreaHeadline />
+              <SolidChangeLines />
+            </View>
+          )}
           <FigureTabs />
         </View>
       )}

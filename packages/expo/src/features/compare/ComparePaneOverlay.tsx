@@ -55,11 +55,12 @@ export function ComparePaneOverlay(): ReactElement | null {
   const { isWide, isStacked, margins, contentTop } = useEditorLayout();
   const mode = useEditorState((state) => state.comparison?.mode);
   const isSplit = useEditorState((state) => !state.comparison?.maximizedPane);
+  const hasPanel = useEditorState((state) => state.panel !== null);
   if (role === 'single') return null;
 
   const isAfter = role === 'after';
   const hasSideDivider = isSplit && !isWide && !isStacked;
-  const outerMargin = margins.right + (hasSideDivider ? RAIL_CLEARANCE : 0);
+  const outerMargin = margins.right + (hasSideDivider && !hasPanel ? RAIL_CLEARANCE : 0);
   const position = {
     top: isSplit && isStacked ? DIVIDER_MARGIN : contentTop,
     left: hasSideDivider && isAfter ? DIVIDER_MARGIN : margins.left,

@@ -9,9 +9,10 @@ import { PairedBars } from '~/features/program/AreaBars';
 import { useLayout } from '~/lib/use-layout';
 import { chooseDecimals } from './figure-text';
 import { useComparedOption } from './hooks';
+import { useFiguresWidth } from './use-figures-width';
 
-/** A narrower window has no room for the bars beside the figures. */
-const MIN_CHART_WINDOW_WIDTH = 1280;
+/** A narrower footer has no room for the bars beside the figures. */
+const MIN_WIDTH_WITH_CHART = 1280;
 
 export interface ComparisonRow {
   label: string;
@@ -26,8 +27,9 @@ export interface ComparisonRow {
 }
 
 function useColumnLayout(): { hasChart: boolean; labelClass: string; cellClass: string } {
-  const { isWide, width } = useLayout();
-  const hasChart = isWide && width >= MIN_CHART_WINDOW_WIDTH;
+  const { isWide } = useLayout();
+  const width = useFiguresWidth();
+  const hasChart = isWide && width >= MIN_WIDTH_WITH_CHART;
   return {
     hasChart,
     labelClass: hasChart ? 'w-56' : 'flex-1',
