@@ -58,5 +58,7 @@ module.exports = {
   // With a cold cache, the first test compiles the whole app, and parallel workers would each do so.
   testTimeout: 300_000,
   maxWorkers: 1,
+  // A mounted app never shuts down, so its handles can outlive the last test.
+  forceExit: true,
   projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
 };
