@@ -54,13 +54,12 @@ export function ViewRail(): ReactElement {
   const isWalking = useEditorState((state) => state.isWalking);
   const isPlanView = useEditorState((state) => state.isPlanView);
 
-  // Two updates, so that the mode that ends restores the camera before the next mode moves it.
   function toggleWalk(): void {
-    session.store.setState({ isPlanView: false });
     session.store.setState({ isWalking: !isWalking, tool: null });
   }
 
   function togglePlanView(): void {
+    // Two updates, so that Walk restores the camera before the plan moves it.
     session.store.setState({ isWalking: false });
     session.store.setState({ isPlanView: !isPlanView });
   }
