@@ -1,5 +1,6 @@
 import { DEFAULT_POSE } from '@basswood/core/camera';
 import { mergeBounds } from '@basswood/core/math';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '~/components/IconButton';
@@ -7,6 +8,7 @@ import { RaisedFrame } from '~/components/RaisedFrame';
 import { getPaneOptionId } from '~/store/editor-store';
 import { useCanEdit, useEditorState, useSession, useSyncStatus } from '../session/hooks';
 import type { EditorSession } from '../session/types';
+import { useEditorLayout } from '../use-editor-layout';
 
 function fitView({ store, solids, references, camera }: EditorSession): void {
   store.setState({ isWalking: false });
@@ -49,6 +51,7 @@ function HistoryButtons(): ReactElement {
 
 export function ViewRail(): ReactElement {
   const session = useSession();
+  const { isStacked } = useEditorLayout();
   const canEdit = useCanEdit();
   const isComparing = useEditorState((state) => state.comparison !== null);
   const isWalking = useEditorState((state) => state.isWalking);
@@ -65,7 +68,11 @@ export function ViewRail(): ReactElement {
   }
 
   return (
-    <RaisedFrame role="toolbar" aria-label="View" className="rounded-full">
+    <RaisedFrame
+      role="toolbar"
+      aria-label="View"
+      className={clsx('rounded-full', isComparing && isStacked && 'flex-row')}
+    >
       {canEdit && !isComparing && <HistoryButtons />}
       <IconButton icon="walk" label="Walk" variant="flat" isActive={isWalking} onPress={toggleWalk} />
       <IconButton
