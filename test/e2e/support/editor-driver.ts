@@ -114,11 +114,14 @@ export class EditorDriver {
     const [pagePoint] = await this.projectPoints([point], paneIndex);
     await this.pointer.press(pagePoint);
     await this.pointer.release();
+    // Labels in the model follow the tool only at the next frame.
+    await this.waitForFrame();
   }
 
   async drag(start: Vec3, end: Vec3, beforeRelease?: () => Promise<unknown>): Promise<void> {
     const [startPoint, endPoint] = await this.projectPoints([start, end]);
     await dragPointer(this.pointer, startPoint, endPoint, beforeRelease);
+    await this.waitForFrame();
   }
 
   async readColors(points: Vec3[], paneIndex = 0): Promise<Rgb[]> {
